@@ -1,0 +1,36 @@
+/** The colours, shared so that the server's first paint matches the app that takes it over. */
+export const PALETTES = {
+  dark: {
+    page: "#0f0f10",
+    panel: "#1a1a1c",
+    sunken: "#242427",
+    text: "#f3f1eb",
+    soft: "#b7b4ab",
+    faint: "#95928a",
+    rule: "#333337",
+    fieldBorder: "#6f6f75",
+    accent: "#ff5630",
+    onAccent: "#0f0f10",
+    accentText: "#ff6a45",
+    good: "#62d487",
+    bad: "#ff8577",
+  },
+  light: {
+    page: "#f9f7f2",
+    panel: "#ffffff",
+    sunken: "#eeebe3",
+    text: "#161618",
+    soft: "#4f4c46",
+    faint: "#67645d",
+    rule: "#dbd7cd",
+    fieldBorder: "#85827a",
+    accent: "#ff5630",
+    onAccent: "#0f0f10",
+    accentText: "#bd3009",
+    good: "#14703a",
+    bad: "#b3261e",
+  },
+} as const;
+
+/** Holds `system`, `light` or `dark` on the device. The server's HTML reads it before its first paint. */
+export const THEME_STORAGE_KEY = "tackwall.theme";
