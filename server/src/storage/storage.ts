@@ -1,0 +1,32 @@
+import type { Readable } from "node:stream";
+import type { UploadTarget } from "@tackwall/contract/schemas/shot";
+
+/** Both ends are included, as in HTTP. */
+export type ByteRange = { start: number; end: number };
+
+export type Content = Buffer | { stream: Readable; sizeBytes: number };
+
+export type UploadGrant = { key: string; sizeBytes: number; expiresInSec: number };
+
+/** Files by key, such as `media/abc/thumb.webp`. Any method may throw a `StorageError`. */
+export type Storage = {
+  /** Undefined when there is no such file. */
+  sizeOf: (key: string) => Promise<number | undefined>;
+  /** Undefined when there is no such file. */
+  read: (key: string, range?: ByteRange) => Promise<Readable | undefined>;
+  /** The file appears whole or not at all. */
+  write: (key: string, content: Content) => Promise<void>;
+  /** Removes every file whose key starts with `<folder>/`. */
+  removeFolder: (folder: string) => Promise<void>;
+  /** Present when clients send their files straight to the store, and not through the server. */
+  directUploads?: { origin: string; targetFor: (grant: UploadGrant) => Promise<UploadTarget> };
+};
+
+/** The store is out of reach or refuses to work. It says nothing about the file. */
+export class StorageError extends Error {
+  override name = "StorageError";
+
+  constructor(cause: unknown) {
+    super("Storage is unavailable", { cause });
+  }
+}
