@@ -1,0 +1,62 @@
+// PostgreSQL's own parser and case folding depend on the database's locale, and it keeps
+// "ui/ux" or "next.js" whole. So text is split here, the same way for rows and for queries.
+
+const ACCENTS = /(?<=[\p{sc=Latn}\p{sc=Grek}\p{sc=Cyrl}\p{scx=Arab}\p{sc=Hebr}\p{N}])\p{M}+/gu;
+const INVISIBLE = /[\p{Default_Ignorable_Code_Point}ـ]/gu;
+
+/** Letters that Unicode doesn't take apart, as people without that key type them. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: "ss",
+  æ: "ae",
+  œ: "oe",
+  þ: "th",
+  ø: "o",
+  ł: "l",
+  đ: "d",
+  ð: "d",
+  ħ: "h",
+  ı: "i",
+  ς: "σ",
+};
+
+const SPACELESS =
+  "[\\p{scx=Hani}\\p{scx=Hira}\\p{scx=Kana}\\p{sc=Hang}\\p{sc=Thai}\\p{sc=Laoo}\\p{sc=Khmr}\\p{sc=Mymr}]";
+const SPACELESS_LETTER = `(?=${SPACELESS})[\\p{L}\\p{N}]\\p{M}*`;
+const OTHER_LETTER = `(?!${SPACELESS})[\\p{L}\\p{N}]\\p{M}*`;
+const WORDS = new RegExp(`((?:${SPACELESS_LETTER})+)|(?:${OTHER_LETTER})+`, "gu");
+
+// PostgreSQL refuses a lexeme over 2 kB.
+const MAX_LEXEME_LENGTH = 100;
+
+const fold = (text: string): string =>
+  text
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(INVISIBLE, "")
+    .replace(ACCENTS, "")
+    .replace(/\P{ASCII}/gu, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    .normalize("NFC");
+
+/** Each word as its lexemes: itself, or each of its characters in a script without spaces. */
+const wordsIn = (text: string): string[][] =>
+  Array.from(fold(text).matchAll(WORDS), ([word, spaceless]) =>
+    spaceless ? [...spaceless] : [[...word].slice(0, MAX_LEXEME_LENGTH).join("")],
+  );
+
+/** A `tsvector` literal, with the `names` at weight A. */
+export const toSearchVector = (names: string, details: string): string => {
+  let position = 0;
+  const entries = (text: string, weight: string): string[] =>
+    wordsIn(text).flatMap((lexemes) => {
+      // The gap keeps a phrase from matching across two words.
+      position += 1;
+      return lexemes.map((lexeme) => `'${lexeme}':${position++}${weight}`);
+    });
+  return [...entries(names, "A"), ...entries(details, "")].join(" ");
+};
+
+/** A `tsquery` literal that wants the beginning of every word, or "" when the text has none. */
+export const toSearchQuery = (text: string, weight: "A" | "" = ""): string =>
+  wordsIn(text)
+    .map((lexemes) => lexemes.map((lexeme) => `'${lexeme}':*${weight}`).join(" <-> "))
+    .join(" & ");
