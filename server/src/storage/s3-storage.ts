@@ -1,0 +1,102 @@
+import { Readable } from "node:stream";
+import {
+  DeleteObjectCommand,
+  GetObjectCommand,
+  HeadObjectCommand,
+  NoSuchKey,
+  NotFound,
+  PutObjectCommand,
+  paginateListObjectsV2,
+  S3Client,
+} from "@aws-sdk/client-s3";
+import { getSignedUrl } from "@aws-sdk/s3-request-presigner";
+import type { UploadTarget } from "@tackwall/contract/schemas/shot";
+import { type Storage, StorageError, type UploadGrant } from "./storage";
+
+export type S3Options = {
+  bucket: string;
+  region: string;
+  /** For a store other than Amazon's. Clients upload to it, so they must be able to reach it. */
+  endpoint?: string;
+  /** Without these two, the SDK finds credentials in its usual places. */
+  accessKeyId?: string;
+  secretAccessKey?: string;
+  isPathStyle: boolean;
+};
+
+const fail = (error: unknown): never => {
+  throw new StorageError(error);
+};
+
+const failUnlessMissing = (error: unknown): undefined =>
+  error instanceof NoSuchKey || error instanceof NotFound ? undefined : fail(error);
+
+export const createS3Storage = async (options: S3Options): Promise<Storage> => {
+  const { bucket: Bucket, region, endpoint, accessKeyId, secretAccessKey, isPathStyle } = options;
+  const client = new S3Client({
+    region,
+    endpoint,
+    forcePathStyle: isPathStyle,
+    credentials: accessKeyId && secretAccessKey ? { accessKeyId, secretAccessKey } : undefined,
+    // By default a presigned URL carries the checksum of an empty body.
+    requestChecksumCalculation: "WHEN_REQUIRED",
+    responseChecksumValidation: "WHEN_REQUIRED",
+    // An outage must show well within the 10 seconds that the app waits.
+    maxAttempts: 2,
+    requestHandler: { connectionTimeout: 2000, socketTimeout: 4000 },
+  });
+
+  const targetFor = async ({
+    key,
+    sizeBytes,
+    expiresInSec,
+  }: UploadGrant): Promise<UploadTarget> => {
+    // The length is signed, so the store refuses a file of any other size.
+    const command = new PutObjectCommand({ Bucket, Key: key, ContentLength: sizeBytes });
+    const url = await getSignedUrl(client, command, { expiresIn: expiresInSec }).catch(fail);
+    return { url, method: "PUT", headers: { "Content-Type": "application/octet-stream" } };
+  };
+  const sample = await targetFor({ key: "sample", sizeBytes: 1, expiresInSec: 1 });
+
+  return {
+    sizeOf: (Key) =>
+      client
+        .send(new HeadObjectCommand({ Bucket, Key }))
+        .then((head) => head.ContentLength, failUnlessMissing),
+
+    read: (Key, range) =>
+      client
+        .send(
+          new GetObjectCommand({
+            Bucket,
+            Key,
+            Range: range && `bytes=${range.start}-${range.end}`,
+          }),
+        )
+        .then(({ Body }) => (Body instanceof Readable ? Body : undefined), failUnlessMissing),
+
+    write: async (Key, content) => {
+      const body = Buffer.isBuffer(content)
+        ? { Body: content }
+        : { Body: content.stream, ContentLength: content.sizeBytes };
+      await client.send(new PutObjectCommand({ Bucket, Key, ...body })).catch(fail);
+    },
+
+    removeFolder: async (folder) => {
+      try {
+        for await (const page of paginateListObjectsV2(
+          { client },
+          { Bucket, Prefix: `${folder}/` },
+        )) {
+          for (const { Key } of page.Contents ?? []) {
+            await client.send(new DeleteObjectCommand({ Bucket, Key }));
+          }
+        }
+      } catch (error) {
+        fail(error);
+      }
+    },
+
+    directUploads: { origin: new URL(sample.url).origin, targetFor },
+  };
+};
