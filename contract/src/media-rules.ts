@@ -80,7 +80,7 @@ const frameProblem = (
   } else if (kind === "image" && (width < minWidth || height < minHeight)) {
     return `Images must be at least ${minWidth}×${minHeight} pixels. This one is ${width}×${height}`;
   }
-  if (kind === "image" && width * height > limits.imagePixels) {
+  if (kind !== "video" && width * height > limits.imagePixels) {
     return `This image is too large: the limit is ${millions(limits.imagePixels)} pixels`;
   }
   if (kind === "gif" && width * height * frames > limits.gifPixels) {
