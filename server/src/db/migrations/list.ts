@@ -3,6 +3,7 @@ import { shots } from "./002-shots";
 import { reactions } from "./003-reactions";
 import { inbox } from "./004-inbox";
 import { counts } from "./005-counts";
+import { signIn } from "./006-sign-in";
 
 export type Migration = { name: string; sql: string };
 
@@ -13,4 +14,5 @@ export const MIGRATIONS: readonly Migration[] = [
   { name: "003-reactions", sql: reactions },
   { name: "004-inbox", sql: inbox },
   { name: "005-counts", sql: counts },
+  { name: "006-sign-in", sql: signIn },
 ];

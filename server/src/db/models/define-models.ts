@@ -5,10 +5,14 @@ import { type BucketRow, defineBucket } from "./bucket";
 import { type BucketItemRow, defineBucketItem } from "./bucket-item";
 import { defineEnquiry, type EnquiryRow } from "./enquiry";
 import { defineFollow, type FollowRow } from "./follow";
+import { defineIdentity, type IdentityRow } from "./identity";
 import { defineLike, type LikeRow } from "./like";
 import { defineMediaAsset, type MediaAssetRow } from "./media-asset";
+import { defineRelay, type RelayRow } from "./relay";
 import { defineReport, type ReportRow } from "./report";
+import { defineSession, type SessionRow } from "./session";
 import { defineShot, type ShotRow } from "./shot";
+import { defineSignInCode, type SignInCodeRow } from "./sign-in-code";
 import { defineUser, type UserRow } from "./user";
 
 export type Models = {
@@ -18,10 +22,14 @@ export type Models = {
   BucketItem: ModelStatic<BucketItemRow>;
   Enquiry: ModelStatic<EnquiryRow>;
   Follow: ModelStatic<FollowRow>;
+  Identity: ModelStatic<IdentityRow>;
   Like: ModelStatic<LikeRow>;
   MediaAsset: ModelStatic<MediaAssetRow>;
+  Relay: ModelStatic<RelayRow>;
   Report: ModelStatic<ReportRow>;
+  Session: ModelStatic<SessionRow>;
   Shot: ModelStatic<ShotRow>;
+  SignInCode: ModelStatic<SignInCodeRow>;
   User: ModelStatic<UserRow>;
 };
 
@@ -33,9 +41,13 @@ export const defineModels = (sequelize: Sequelize): Models => ({
   BucketItem: defineBucketItem(sequelize),
   Enquiry: defineEnquiry(sequelize),
   Follow: defineFollow(sequelize),
+  Identity: defineIdentity(sequelize),
   Like: defineLike(sequelize),
   MediaAsset: defineMediaAsset(sequelize),
+  Relay: defineRelay(sequelize),
   Report: defineReport(sequelize),
+  Session: defineSession(sequelize),
   Shot: defineShot(sequelize),
+  SignInCode: defineSignInCode(sequelize),
   User: defineUser(sequelize),
 });

@@ -1,0 +1,59 @@
+import type { Context } from "#server/context";
+import { type ApiError, unauthorized } from "#server/http/errors";
+import { DAY, secondsFromNow } from "#server/time";
+import { issueTokens, readRefreshToken, type Tokens } from "./tokens";
+
+/** From a refresh token's last use. */
+export const SESSION_SECONDS = 60 * DAY;
+
+const ADVANCE = `
+  UPDATE sessions SET generation = $2, expires_at = $3 FROM users
+  WHERE sessions.id = $1 AND generation <= $2 AND expires_at > now()
+    AND users.id = user_id AND users.standing = 'active'
+  RETURNING user_id AS "userId"`;
+
+export const signInExpired = (): ApiError =>
+  unauthorized("Your sign-in has expired. Sign in again");
+
+export const startSession = async (
+  { models, settings }: Context,
+  userId: string,
+): Promise<Tokens> =>
+  issueTokens(
+    settings,
+    await models.Session.create({ userId, expiresAt: secondsFromNow(SESSION_SECONDS) }),
+  );
+
+/** Ends the session that any of its refresh tokens names, with its access tokens. */
+export const endSession = async (
+  { db, models, settings }: Context,
+  refreshToken?: string,
+): Promise<void> => {
+  const place = readRefreshToken(settings, refreshToken);
+  const session = place && (await models.Session.findByPk(place.id));
+  if (!session) return;
+  await db.transaction(async () => {
+    await session.destroy();
+    await db.signal("member", session.userId);
+  });
+};
+
+/**
+ * Trades a refresh token for its successor. The current token's parent gets that same successor,
+ * since replies get lost and tabs race. An older one can only be a copy, so it ends the session.
+ */
+export const refreshSession = async (context: Context, refreshToken?: string): Promise<Tokens> => {
+  const place = readRefreshToken(context.settings, refreshToken);
+  if (!place) throw signInExpired();
+  const { id } = place;
+  const generation = place.generation + 1;
+  const expiresAt = secondsFromNow(SESSION_SECONDS);
+  const [advanced] = await context.db.query<{ userId: string }>(ADVANCE, [
+    id,
+    generation,
+    expiresAt,
+  ]);
+  if (advanced) return issueTokens(context.settings, { ...advanced, id, generation, expiresAt });
+  await endSession(context, refreshToken);
+  throw signInExpired();
+};

@@ -1,0 +1,30 @@
+import { createHmac, randomBytes } from "node:crypto";
+import { EncryptJWT, type JWTPayload, jwtDecrypt } from "jose";
+import type { Settings } from "./settings";
+
+export const randomToken = (): string => randomBytes(32).toString("base64url");
+
+/** A hash that only this site can make. One made for one `purpose` is useless for any other. */
+export const keyedHash = ({ authSecret }: Settings, purpose: string, value: string): string =>
+  createHmac("sha256", authSecret).update(`${purpose}\n${value}`).digest("base64url");
+
+/** A 256-bit key for one purpose. */
+export const derivedKey = (settings: Settings, purpose: string): Uint8Array =>
+  Buffer.from(keyedHash(settings, "key", purpose), "base64url");
+
+/** Encrypts claims, so that only this site can read or make them. */
+export const seal = (settings: Settings, purpose: string, claims: JWTPayload): Promise<string> =>
+  new EncryptJWT(claims)
+    .setProtectedHeader({ alg: "dir", enc: "A256GCM" })
+    .encrypt(derivedKey(settings, purpose));
+
+/** Undefined when it is forged, past its `exp`, or sealed under another secret. */
+export const unseal = <Claims>(
+  settings: Settings,
+  purpose: string,
+  sealed: string,
+): Promise<Claims | undefined> =>
+  jwtDecrypt<Claims>(sealed, derivedKey(settings, purpose)).then(
+    ({ payload }) => payload,
+    () => undefined,
+  );

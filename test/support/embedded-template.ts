@@ -1,0 +1,17 @@
+import { mkdtemp, rm, writeFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import type { TestProject } from "vitest/node";
+import { openEmbeddedDatabase } from "#dev/embedded-database";
+import { migrateTemplate } from "./migrate-template";
+
+export const setup = async (project: TestProject): Promise<() => Promise<void>> => {
+  const dir = await mkdtemp(join(tmpdir(), "tackwall-template-"));
+  const file = join(dir, "database.tar");
+  const db = await openEmbeddedDatabase();
+  await migrateTemplate(db);
+  await writeFile(file, Buffer.from(await (await db.dump()).arrayBuffer()));
+  await db.close();
+  project.provide("snapshotFile", file);
+  return () => rm(dir, { recursive: true });
+};
