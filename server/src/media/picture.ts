@@ -42,16 +42,18 @@ export const openPicture = async (
   const stripped = STRIPPERS[mime]?.(file);
   if (!stripped) throw damaged();
 
-  const metadata = await load(file, { failOn: "error" }).metadata().catch(blameFile);
+  // Stripping takes the orientation along, which only a GIF can do without.
+  const source = mime === "image/gif" ? stripped : file;
+  const metadata = await load(source, { failOn: "error" }).metadata().catch(blameFile);
   const size = metadata.autoOrient;
   enforceRules({ kind: KIND_BY_MIME[mime], purpose, ...size, frames: metadata.pages }, limits);
 
   const decode: Picture["decode"] = (use, page = 0) =>
-    use(load(file, { autoOrient: true, page })).catch((error: unknown) => {
+    use(load(source, { autoOrient: true, page })).catch((error: unknown) => {
       const isHarmless =
         error instanceof MediaRejection && HARMLESS_WARNING.test(String(error.cause));
       if (!isHarmless) throw error;
-      return use(load(file, { autoOrient: true, page, failOn: "error" }));
+      return use(load(source, { autoOrient: true, page, failOn: "error" }));
     });
   return { ...size, metadata, stripped, decode };
 };

@@ -7,15 +7,8 @@ const STALE_AFTER_MS = 3_600_000;
 
 const remove = (folder: string): Promise<void> => rm(folder, { recursive: true, force: true });
 
-export const withScratchFolder = async <Result>(
-  use: (folder: string) => Promise<Result>,
-): Promise<Result> => {
-  const folder = await mkdtemp(join(tmpdir(), PREFIX));
-  return use(folder).finally(() => remove(folder));
-};
-
 /** Removes what a killed process left behind on this machine. */
-export const sweepScratchFolders = async (): Promise<void> => {
+const sweep = async (): Promise<void> => {
   const names = (await readdir(tmpdir())).filter((name) => name.startsWith(PREFIX));
   // A folder may be another user's, or vanish meanwhile.
   await Promise.allSettled(
@@ -24,4 +17,12 @@ export const sweepScratchFolders = async (): Promise<void> => {
       if (Date.now() - (await stat(folder)).mtimeMs > STALE_AFTER_MS) await remove(folder);
     }),
   );
+};
+
+export const withScratchFolder = async <Result>(
+  use: (folder: string) => Promise<Result>,
+): Promise<Result> => {
+  await sweep();
+  const folder = await mkdtemp(join(tmpdir(), PREFIX));
+  return use(folder).finally(() => remove(folder));
 };

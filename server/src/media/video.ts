@@ -1,5 +1,4 @@
-import { createReadStream } from "node:fs";
-import { stat, writeFile } from "node:fs/promises";
+import { open, writeFile } from "node:fs/promises";
 import { availableParallelism } from "node:os";
 import { join } from "node:path";
 import { canToneMap, inputArgs, run } from "./ffmpeg";
@@ -87,6 +86,16 @@ const writeMp4 = async (clip: Clip, path: string): Promise<void> => {
   await run("ffmpeg", args, ENCODE_SECONDS);
 };
 
+const saveMp4 = async (path: string, save: Workshop["save"]): Promise<string> => {
+  const file = await open(path);
+  const stream = file.createReadStream();
+  try {
+    return await save("full.mp4", { stream, sizeBytes: (await file.stat()).size });
+  } finally {
+    stream.destroy();
+  }
+};
+
 export const renderVideo = (original: Original, { limits, save }: Workshop): Promise<Renditions> =>
   withScratchFolder(async (folder) => {
     const [source, served] = [join(folder, "source"), join(folder, "served")];
@@ -102,14 +111,13 @@ export const renderVideo = (original: Original, { limits, save }: Workshop): Pro
     const poster = await choosePoster(opening, (moment) =>
       frameOf(served, size, moment * clip.durationSec),
     );
-    const { size: sizeBytes } = await stat(served);
     return {
       ...size,
       durationSec: clip.durationSec,
       color: mainColor(poster),
       backdrop: null,
       thumbKey: await save("thumb.webp", await toWebp(fromPixels(poster))),
-      fullKey: await save("full.mp4", { stream: createReadStream(served), sizeBytes }),
+      fullKey: await saveMp4(served, save),
       lightKey: null,
     };
   });

@@ -10,7 +10,6 @@ import {
   S3Client,
 } from "@aws-sdk/client-s3";
 import { getSignedUrl } from "@aws-sdk/s3-request-presigner";
-import type { UploadTarget } from "@tackwall/contract/schemas/shot";
 import { type Storage, StorageError, type UploadGrant } from "./storage";
 
 export type S3Options = {
@@ -23,6 +22,8 @@ export type S3Options = {
   secretAccessKey?: string;
   isPathStyle: boolean;
 };
+
+const TRANSFER_MS = 120_000;
 
 const fail = (error: unknown): never => {
   throw new StorageError(error);
@@ -41,22 +42,24 @@ export const createS3Storage = async (options: S3Options): Promise<Storage> => {
     // By default a presigned URL carries the checksum of an empty body.
     requestChecksumCalculation: "WHEN_REQUIRED",
     responseChecksumValidation: "WHEN_REQUIRED",
-    // An outage must show well within the 10 seconds that the app waits.
     maxAttempts: 2,
-    requestHandler: { connectionTimeout: 2000, socketTimeout: 4000 },
+    requestHandler: {
+      // Two tries end within the 10 seconds that the app waits. A reply's body may take longer.
+      requestTimeout: 3500,
+      throwOnRequestTimeout: true,
+      socketTimeout: TRANSFER_MS,
+      // Each viewer of a video holds a connection, and must not make others queue for one.
+      httpAgent: { maxSockets: Infinity },
+      httpsAgent: { maxSockets: Infinity },
+    },
   });
 
-  const targetFor = async ({
-    key,
-    sizeBytes,
-    expiresInSec,
-  }: UploadGrant): Promise<UploadTarget> => {
+  const urlFor = ({ key, sizeBytes, expiresInSec }: UploadGrant): Promise<string> => {
     // The length is signed, so the store refuses a file of any other size.
     const command = new PutObjectCommand({ Bucket, Key: key, ContentLength: sizeBytes });
-    const url = await getSignedUrl(client, command, { expiresIn: expiresInSec }).catch(fail);
-    return { url, method: "PUT", headers: { "Content-Type": "application/octet-stream" } };
+    return getSignedUrl(client, command, { expiresIn: expiresInSec }).catch(fail);
   };
-  const sample = await targetFor({ key: "sample", sizeBytes: 1, expiresInSec: 1 });
+  const sample = await urlFor({ key: "sample", sizeBytes: 1, expiresInSec: 1 });
 
   return {
     sizeOf: (Key) =>
@@ -79,7 +82,8 @@ export const createS3Storage = async (options: S3Options): Promise<Storage> => {
       const body = Buffer.isBuffer(content)
         ? { Body: content }
         : { Body: content.stream, ContentLength: content.sizeBytes };
-      await client.send(new PutObjectCommand({ Bucket, Key, ...body })).catch(fail);
+      const command = new PutObjectCommand({ Bucket, Key, ...body });
+      await client.send(command, { requestTimeout: TRANSFER_MS }).catch(fail);
     },
 
     removeFolder: async (folder) => {
@@ -97,6 +101,6 @@ export const createS3Storage = async (options: S3Options): Promise<Storage> => {
       }
     },
 
-    directUploads: { origin: new URL(sample.url).origin, targetFor },
+    directUploads: { origin: new URL(sample).origin, urlFor },
   };
 };

@@ -1,5 +1,4 @@
 import type { Readable } from "node:stream";
-import type { UploadTarget } from "@tackwall/contract/schemas/shot";
 
 /** Both ends are included, as in HTTP. */
 export type ByteRange = { start: number; end: number };
@@ -19,7 +18,7 @@ export type Storage = {
   /** Removes every file whose key starts with `<folder>/`. */
   removeFolder: (folder: string) => Promise<void>;
   /** Present when clients send their files straight to the store, and not through the server. */
-  directUploads?: { origin: string; targetFor: (grant: UploadGrant) => Promise<UploadTarget> };
+  directUploads?: { origin: string; urlFor: (grant: UploadGrant) => Promise<string> };
 };
 
 /** The store is out of reach or refuses to work. It says nothing about the file. */

@@ -1,0 +1,24 @@
+import type { Context } from "#server/context";
+import type { MediaAssetFields, MediaState } from "#server/db/models/media-asset";
+
+const TRANSITIONS = {
+  claim: { from: "pending", to: "uploaded" },
+  finish: { from: "uploaded", to: "ready" },
+  reject: { from: "uploaded", to: "rejected" },
+  retry: { from: "rejected", to: "uploaded" },
+} as const satisfies Record<string, { from: MediaState; to: MediaState }>;
+
+/** The one place where an upload changes state. Of several racing calls, exactly one gets true. */
+export const advanceMedia = async (
+  { models }: Context,
+  id: string,
+  transition: keyof typeof TRANSITIONS,
+  fields: Partial<Omit<MediaAssetFields, "id" | "state">> = {},
+): Promise<boolean> => {
+  const { from, to } = TRANSITIONS[transition];
+  const [changed] = await models.MediaAsset.update(
+    { ...fields, state: to },
+    { where: { id, state: from } },
+  );
+  return changed > 0;
+};

@@ -1,0 +1,53 @@
+import { randomBytes } from "node:crypto";
+import type { Context } from "#server/context";
+import type { MediaAssetFields } from "#server/db/models/media-asset";
+import { MediaRejection } from "#server/media/rejection";
+import type { Original, Renditions, Workshop } from "#server/media/types";
+import { publicFolder } from "#server/storage/keys";
+import { removeFilesJob } from "./removal";
+
+type Steps = {
+  render: (original: Original, workshop: Workshop) => Promise<Renditions>;
+  /** Runs in a transaction. False means that the files are no longer wanted. */
+  adopt: (renditions: Renditions) => Promise<boolean>;
+};
+
+/**
+ * Each attempt writes to a new folder with a secret name, so nobody can fetch its files before
+ * they are adopted, and a later attempt can't change them.
+ */
+export const renderUpload = async (
+  { settings, db, jobs, storage }: Context,
+  { id, mime, sizeBytes, originalKey }: MediaAssetFields,
+  { render, adopt }: Steps,
+): Promise<void> => {
+  const folder = `${publicFolder(id)}/${randomBytes(9).toString("hex")}`;
+  const writes: Promise<void>[] = [];
+
+  const open: Original["open"] = async () => {
+    const stream = await storage.read(originalKey, { start: 0, end: sizeBytes - 1 });
+    if (!stream) throw new MediaRejection("The uploaded file is missing. Upload it again");
+    return stream;
+  };
+  const save: Workshop["save"] = async (name, content) => {
+    const key = `${folder}/${name}`;
+    const write = storage.write(key, content);
+    writes.push(write);
+    await write;
+    return key;
+  };
+  const discard = async (): Promise<void> => {
+    await Promise.allSettled(writes);
+    if (writes.length > 0) await jobs.enqueue(removeFilesJob, { folders: [folder] });
+  };
+
+  const renditions = await render(
+    { mime, sizeBytes, open },
+    { limits: settings.limits, save },
+  ).catch(async (error: unknown) => {
+    await discard();
+    throw error;
+  });
+  // A transaction that throws may still have committed, so then the files must stay.
+  if (!(await db.transaction(() => adopt(renditions)))) await discard();
+};

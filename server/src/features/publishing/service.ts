@@ -1,0 +1,94 @@
+import type { Shot, ShotDetails } from "@tackwall/contract/schemas/shot";
+import type { MediaKind } from "@tackwall/contract/vocabulary";
+import type { Context } from "#server/context";
+import type { MediaAssetFields } from "#server/db/models/media-asset";
+import { readShot, removeShot } from "#server/features/shots/service";
+import { ApiError } from "#server/http/errors";
+import { advanceMedia } from "./media-state";
+import { PROCESSING_JOBS } from "./processing";
+import { removeMedia } from "./removal";
+import { findUpload, inspectUpload, uploadGone, uploadInUse } from "./uploads";
+
+const enqueue = ({ jobs }: Context, media: MediaAssetFields, kind: MediaKind): Promise<void> =>
+  jobs.enqueue(PROCESSING_JOBS[kind], { mediaId: media.id, ownerId: media.ownerId });
+
+/** Runs `attach` and queues the processing in one transaction, unless the upload is already in use. */
+const claimUpload = async (
+  context: Context,
+  media: MediaAssetFields,
+  attach: () => Promise<unknown>,
+): Promise<void> => {
+  if (media.state !== "pending") return;
+  const type = await inspectUpload(context, media);
+  await context.db.transaction(async () => {
+    if (!(await advanceMedia(context, media.id, "claim", { ...type, purpose: "shot" }))) return;
+    await attach();
+    await enqueue(context, media, type.kind);
+  });
+};
+
+const shotIdOf = async ({ models }: Context, mediaId: string): Promise<string | undefined> =>
+  (await models.Shot.findOne({ attributes: ["id"], where: { mediaId }, raw: true }))?.id;
+
+export const createShot = async (
+  context: Context,
+  ownerId: string,
+  details: ShotDetails & { mediaId: string },
+): Promise<Shot> => {
+  const media = await findUpload(context, ownerId, details.mediaId);
+  await claimUpload(context, media, () => context.models.Shot.create({ ...details, ownerId }));
+  const shotId = await shotIdOf(context, media.id);
+  if (!shotId) throw uploadGone();
+  return readShot(context, ownerId, shotId);
+};
+
+const replaceFile = async (
+  context: Context,
+  shot: Shot,
+  media: MediaAssetFields,
+): Promise<void> => {
+  await claimUpload(context, media, async () => {
+    const [changed] = await context.models.Shot.update(
+      { mediaId: media.id, status: "processing", failureReason: null },
+      { where: { id: shot.id, mediaId: shot.mediaId, status: "failed" } },
+    );
+    if (!changed) throw new ApiError("conflict", "Only a failed shot can be given a new file");
+    await removeMedia(context, [shot.mediaId]);
+  });
+  if ((await shotIdOf(context, media.id)) !== shot.id) throw uploadInUse();
+};
+
+const processAgain = (context: Context, media: MediaAssetFields): Promise<void> =>
+  context.db.transaction(async () => {
+    if (!(await advanceMedia(context, media.id, "retry"))) return;
+    await context.models.Shot.update(
+      { status: "processing", failureReason: null },
+      { where: { mediaId: media.id, status: "failed" } },
+    );
+    await enqueue(context, media, media.kind);
+  });
+
+/** Repeating a retry that went through changes nothing, and gives the shot as it now is. */
+export const retryShot = async (
+  context: Context,
+  ownerId: string,
+  shotId: string,
+  mediaId?: string,
+): Promise<Shot> => {
+  const shot = await readShot(context, ownerId, shotId);
+  if (shot.ownerId !== ownerId) throw new ApiError("forbidden", "This shot isn't yours");
+  const media = await findUpload(context, ownerId, mediaId ?? shot.mediaId);
+  await (media.id === shot.mediaId
+    ? processAgain(context, media)
+    : replaceFile(context, shot, media));
+  return readShot(context, ownerId, shotId);
+};
+
+export const discardMedia = (context: Context, ownerId: string, id: string): Promise<void> =>
+  context.db.transaction(async () => {
+    const media = await context.models.MediaAsset.findOne({ where: { id, ownerId }, lock: true });
+    const shot = media && (await context.models.Shot.findOne({ where: { mediaId: id } }));
+    if (!media || shot?.status === "deleted") throw uploadGone();
+    if (media.state === "ready") throw new ApiError("conflict", "This upload is already published");
+    await (shot ? removeShot(context, shot.id) : removeMedia(context, [id]));
+  });

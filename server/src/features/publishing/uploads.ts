@@ -1,0 +1,95 @@
+import { API_PATH } from "@tackwall/contract/links";
+import {
+  KIND_BY_MIME,
+  MEDIA_PROBLEMS,
+  type MediaPurpose,
+  mediaProblem,
+  SNIFF_BYTES,
+  sniffMime,
+} from "@tackwall/contract/media-rules";
+import type { UploadTarget } from "@tackwall/contract/schemas/shot";
+import type { MediaKind } from "@tackwall/contract/vocabulary";
+import type { Context } from "#server/context";
+import { newId } from "#server/db/ids";
+import type { MediaAssetFields } from "#server/db/models/media-asset";
+import { ApiError, invalid, notFound } from "#server/http/errors";
+import { isSupported } from "#server/media/rejection";
+import { keyedHash } from "#server/secrets";
+import type { Settings } from "#server/settings";
+import { privateFolder } from "#server/storage/keys";
+
+/** How long an upload address works. */
+export const UPLOAD_SECONDS = 86_400;
+export const UPLOADS_PATH = `${API_PATH}/uploads`;
+
+const UNKNOWN_MIME = "application/octet-stream";
+
+type Declared = { mime: string; sizeBytes: number; purpose?: MediaPurpose };
+export type FileType = Pick<MediaAssetFields, "mime" | "kind">;
+
+export const uploadGone = (): ApiError => notFound("This upload has expired. Send the file again");
+
+export const uploadInUse = (): ApiError =>
+  new ApiError("conflict", "This upload is already in use");
+
+export const hasExpired = ({ createdAt }: MediaAssetFields): boolean =>
+  Date.now() - createdAt.getTime() > UPLOAD_SECONDS * 1000;
+
+export const uploadSignature = (settings: Settings, mediaId: string): string =>
+  keyedHash(settings, "upload", mediaId);
+
+const kindOf = (mime: string): MediaKind => (isSupported(mime) ? KIND_BY_MIME[mime] : "image");
+
+/** Spares a hopeless upload. An unknown type may be anything, so it gets the largest allowance. */
+const refuseEarly = ({ mime, sizeBytes, purpose }: Declared): void => {
+  if (sizeBytes === 0) throw invalid("sizeBytes", MEDIA_PROBLEMS.empty);
+  const shotKind = isSupported(mime) ? KIND_BY_MIME[mime] : "video";
+  const problem = mediaProblem({ kind: purpose === "avatar" ? "image" : shotKind, sizeBytes });
+  if (problem)
+    throw new ApiError("too_large", isSupported(mime) ? problem : MEDIA_PROBLEMS.unsupported);
+};
+
+export const createMedia = async (
+  { settings, storage, models, rateLimits }: Context,
+  ownerId: string,
+  declared: Declared,
+): Promise<{ id: string; upload: UploadTarget }> => {
+  refuseEarly(declared);
+  await rateLimits.spend("uploadsPerDay", ownerId);
+  const { sizeBytes, purpose } = declared;
+  const id = newId();
+  const key = `${privateFolder(id)}/original`;
+  const type = { mime: UNKNOWN_MIME, kind: kindOf(declared.mime) };
+  await models.MediaAsset.create({ id, ownerId, purpose, sizeBytes, originalKey: key, ...type });
+
+  const url =
+    (await storage.directUploads?.urlFor({ key, sizeBytes, expiresInSec: UPLOAD_SECONDS })) ??
+    `${settings.siteUrl}${UPLOADS_PATH}/${id}/${uploadSignature(settings, id)}`;
+  return { id, upload: { url, method: "PUT", headers: { "Content-Type": UNKNOWN_MIME } } };
+};
+
+export const findUpload = async (
+  { models }: Context,
+  ownerId: string,
+  id: string,
+): Promise<MediaAssetFields> => {
+  const media = await models.MediaAsset.findOne({ where: { id, ownerId }, raw: true });
+  if (!media) throw uploadGone();
+  return media;
+};
+
+/** Makes sure that the whole file is there, and tells its type from its leading bytes. */
+export const inspectUpload = async (
+  { storage }: Context,
+  media: MediaAssetFields,
+): Promise<FileType> => {
+  const { originalKey, sizeBytes } = media;
+  const isWhole = (await storage.sizeOf(originalKey)) === sizeBytes;
+  const head = isWhole && (await storage.read(originalKey, { start: 0, end: SNIFF_BYTES - 1 }));
+  if (!head) {
+    if (hasExpired(media)) throw uploadGone();
+    throw new ApiError("conflict", "The file hasn't fully arrived. Upload it again");
+  }
+  const mime = sniffMime(Buffer.concat(await head.toArray())) ?? UNKNOWN_MIME;
+  return { mime, kind: kindOf(mime) };
+};
