@@ -1,17 +1,21 @@
 import pg from "pg";
 import type { Logger } from "pino";
 import { type Options, Sequelize } from "sequelize";
+import type { Sql } from "sql-template-tag";
 import type { Settings } from "#server/settings";
 import { listenOn } from "./listener";
 import { createSignals, type Listen, type Signals } from "./signals";
 import { currentConnection, inTransaction } from "./transactions";
 
-type Query = <Row>(sql: string, values?: unknown[]) => Promise<Row[]>;
+type Query = <Row>(sql: string | Sql, values?: unknown[]) => Promise<Row[]>;
+
+const statementOf = (sql: string | Sql, values?: unknown[]): pg.QueryConfig =>
+  typeof sql === "string" ? { text: sql, values } : { text: sql.text, values: sql.values };
 
 /** Queries and models join the transaction that they are called in. */
 export type Database = Signals & {
   sequelize: Sequelize;
-  /** Runs one statement, with `$1`, `$2`… bound to the values. */
+  /** Runs one statement: a `sql` template, or text with `$1`, `$2`… bound to the values. */
   query: Query;
   /** For hot reads with constant SQL: each connection parses and plans it only once. */
   prepared: Query;
@@ -46,7 +50,8 @@ export const createDatabase = (options: Options, listen?: Listen): Database => {
   };
 
   const names = new Map<string, string>();
-  const prepared: Query = (text, values) => {
+  const prepared: Query = (...statement) => {
+    const { text, values } = statementOf(...statement);
     if (!names.has(text)) names.set(text, `statement_${names.size}`);
     return run({ name: names.get(text), text, values });
   };
@@ -55,7 +60,7 @@ export const createDatabase = (options: Options, listen?: Listen): Database => {
   return {
     ...signals,
     sequelize,
-    query: (text, values) => run({ text, values }),
+    query: (...statement) => run(statementOf(...statement)),
     prepared,
     transaction: (work) => inTransaction(sequelize, work),
     close: async () => {

@@ -43,20 +43,31 @@ const wordsIn = (text: string): string[][] =>
     spaceless ? [...spaceless] : [[...word].slice(0, MAX_LEXEME_LENGTH).join("")],
   );
 
-/** A `tsvector` literal, with the `names` at weight A. */
+// An index can't tell weights apart, but it can tell a mark on the lexeme.
+const NAME_MARK = "^";
+
+/** A `tsvector` literal. */
 export const toSearchVector = (names: string, details: string): string => {
   let position = 0;
-  const entries = (text: string, weight: string): string[] =>
+  const entries = (text: string, mark: string): string[] =>
     wordsIn(text).flatMap((lexemes) => {
       // The gap keeps a phrase from matching across two words.
       position += 1;
-      return lexemes.map((lexeme) => `'${lexeme}':${position++}${weight}`);
+      return lexemes.map((lexeme) => `'${mark}${lexeme}':${position++}`);
     });
-  return [...entries(names, "A"), ...entries(details, "")].join(" ");
+  return [...entries(names, NAME_MARK), ...entries(details, "")].join(" ");
 };
 
-/** A `tsquery` literal that wants the beginning of every word, or "" when the text has none. */
-export const toSearchQuery = (text: string, weight: "A" | "" = ""): string =>
-  wordsIn(text)
-    .map((lexemes) => lexemes.map((lexeme) => `'${lexeme}':*${weight}`).join(" <-> "))
-    .join(" & ");
+/** `tsquery` literals that want the beginning of every word. */
+export type SearchQuery = { inNames: string; anywhere: string };
+
+/** Undefined when the text has no word in it. */
+export const toSearchQuery = (text: string): SearchQuery | undefined => {
+  const words = wordsIn(text);
+  if (words.length === 0) return undefined;
+  const phrase = (lexemes: string[], mark: string): string =>
+    `${lexemes.map((lexeme) => `'${mark}${lexeme}'`).join(" <-> ")}:*`;
+  const everyWord = (marks: string[]): string =>
+    words.map((word) => `(${marks.map((mark) => phrase(word, mark)).join(" | ")})`).join(" & ");
+  return { inNames: everyWord([NAME_MARK]), anywhere: everyWord([NAME_MARK, ""]) };
+};

@@ -36,7 +36,8 @@ CREATE TABLE shots (
     'animation', 'branding', 'illustration', 'mobile', 'print', 'product_design', 'typography', 'web_design'
   )),
   published_at timestamptz(3),
-  featured_position smallint CHECK (featured_position BETWEEN 1 AND 6),
+  -- 0 unless its owner features it. The highest comes first on their profile.
+  prominence smallint NOT NULL DEFAULT 0 CHECK (prominence BETWEEN 0 AND 6),
   likes_count integer NOT NULL DEFAULT 0,
   views_count integer NOT NULL DEFAULT 0,
   buckets_count integer NOT NULL DEFAULT 0,
@@ -59,19 +60,19 @@ CREATE TABLE shots (
   CHECK (status <> 'published' OR published_at IS NOT NULL)
 ) WITH (fillfactor = 90);
 
+CREATE INDEX shots_by_owner ON shots (owner_id, status, published_at, id);
 CREATE INDEX shots_recent ON shots (published_at, id) INCLUDE (owner_id)
   WHERE status = 'published';
-CREATE INDEX shots_recent_by_category ON shots (category, published_at, id) INCLUDE (owner_id)
+CREATE INDEX shots_recent_by_category ON shots (category, published_at, id)
   WHERE status = 'published';
-CREATE INDEX shots_by_tier ON shots (tier, published_at)
+CREATE INDEX shots_by_tier ON shots (tier, published_at) INCLUDE (owner_id)
   WHERE status = 'published';
-CREATE INDEX shots_by_category_and_tier ON shots (category, tier, published_at)
+CREATE INDEX shots_by_category_and_tier ON shots (category, tier, published_at) INCLUDE (owner_id)
   WHERE status = 'published';
-CREATE INDEX shots_by_owner ON shots (owner_id, status, published_at, id);
-CREATE INDEX shots_by_owner_and_category ON shots (owner_id, category, published_at, id)
+CREATE INDEX shots_portfolio ON shots (owner_id, prominence, published_at, id)
   WHERE status = 'published';
-CREATE UNIQUE INDEX shots_featured ON shots (owner_id, featured_position)
-  WHERE status = 'published' AND featured_position IS NOT NULL;
+CREATE INDEX shots_portfolio_by_category ON shots (owner_id, category, prominence, published_at, id)
+  WHERE status = 'published';
 CREATE INDEX shots_processing ON shots (created_at)
   WHERE status = 'processing';
 CREATE INDEX shots_by_words ON shots USING gin (search_vector) WITH (fastupdate = off)
@@ -81,6 +82,7 @@ CREATE INDEX shots_by_words ON shots USING gin (search_vector) WITH (fastupdate 
 CREATE TABLE rankings (
   filter text COLLATE "C",
   ranked_at timestamptz(3),
+  used_at timestamptz(3) NOT NULL,
   shot_ids text[] NOT NULL,
   PRIMARY KEY (filter, ranked_at)
 );

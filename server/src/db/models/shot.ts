@@ -1,16 +1,6 @@
 import type { Category } from "@tackwall/contract/vocabulary";
 import type { ModelStatic, Sequelize } from "sequelize";
-import {
-  count,
-  creationTime,
-  type Instance,
-  id,
-  integer,
-  table,
-  text,
-  textList,
-  time,
-} from "./columns";
+import { count, creationTime, type Instance, id, table, text, textList, time } from "./columns";
 import { makeSearchable } from "./searchable";
 
 export type ShotStatus = "processing" | "published" | "failed" | "deleted";
@@ -26,7 +16,8 @@ export type ShotFields = {
   altText: string;
   tags: string[];
   failureReason: string | null;
-  featuredPosition: number | null;
+  /** 0 unless it is featured. The highest comes first. */
+  prominence: number;
   likesCount: number;
   viewsCount: number;
   bucketsCount: number;
@@ -53,7 +44,7 @@ export const defineShot = (sequelize: Sequelize): ModelStatic<ShotRow> => {
       altText: text(""),
       tags: textList(),
       failureReason: text(),
-      featuredPosition: integer(),
+      prominence: count(),
       likesCount: count(),
       viewsCount: count(),
       bucketsCount: count(),

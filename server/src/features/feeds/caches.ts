@@ -1,0 +1,15 @@
+import type { Database } from "#server/db/database";
+import { createSharedReads, type SharedReads } from "#server/db/shared-reads";
+import type { SharedPage } from "./presenter";
+import { createRankings, type Rankings } from "./rankings";
+
+// About 40 kB each.
+const MAX_PAGES = 400;
+
+/** What a process remembers of the feeds. Nothing in it belongs to one viewer. */
+export type FeedCaches = { pages: SharedReads<SharedPage>; rankings: Rankings };
+
+export const createFeedCaches = (db: Database): FeedCaches => ({
+  pages: createSharedReads(db, MAX_PAGES),
+  rankings: createRankings(db),
+});

@@ -1,0 +1,78 @@
+import { FIELDS } from "@tackwall/contract/fields";
+import type { PageQuery } from "@tackwall/contract/schemas/common";
+import type { Designer } from "@tackwall/contract/schemas/user";
+import sql from "sql-template-tag";
+import type { Context } from "#server/context";
+import { type Paging, pagingOf } from "#server/db/paging";
+import { type SearchQuery, toSearchQuery } from "#server/db/search-terms";
+import { type DesignerRow, presentDesigner } from "#server/features/profiles/presenter";
+import { designerColumns, isShownTo, type ViewerId } from "#server/features/profiles/sql";
+import {
+  type CardPage,
+  findCards,
+  newestFirst,
+  type ShotList,
+  toCardPage,
+} from "#server/features/shots/cards";
+
+const NAMED = 1;
+const DESCRIBED = 0;
+
+/** A common word fills a page from the latest shots alone. Only a rarer one needs the index. */
+const matching = (words: string, paging: Paging): ShotList => ({
+  head: sql`
+    SELECT published_at AS time, id FROM (
+      SELECT * FROM shots WHERE status = 'published' ${newestFirst(paging)} LIMIT 2000
+    ) AS latest WHERE search_vector @@ ${words}::tsquery`,
+  entries: sql`
+    WITH matches AS MATERIALIZED (
+      SELECT published_at, id FROM shots WHERE status = 'published' AND search_vector @@ ${words}::tsquery
+    )
+    SELECT published_at AS time, id FROM matches WHERE true ${newestFirst(paging)}`,
+});
+
+/** Shots with every word in their title and tags come first, then the others, each newest first. */
+const findShots = async (
+  context: Context,
+  viewerId: ViewerId,
+  { inNames, anywhere }: SearchQuery,
+  paging: Paging,
+): Promise<CardPage> => {
+  const { size, after } = paging;
+  const find = async (rank: number, words: string): ReturnType<typeof findCards> => {
+    if (after && after.rank < rank) return [];
+    const part = after?.rank === rank ? paging : { size };
+    const cards = await findCards(context, viewerId, part, matching(words, part));
+    return cards.map((card) => ({ ...card, rank }));
+  };
+  const named = await find(NAMED, inNames);
+  const described = named.length > size ? [] : await find(DESCRIBED, `${anywhere} & !(${inNames})`);
+  return toCardPage(context, paging, [...named, ...described]);
+};
+
+const findDesigners = async (
+  { db, settings }: Context,
+  viewerId: ViewerId,
+  { inNames, anywhere }: SearchQuery,
+  typed: string,
+): Promise<Designer[]> => {
+  const rows = await db.prepared<DesignerRow>(sql`
+    SELECT ${designerColumns(viewerId)} FROM users AS person
+    WHERE search_vector @@ ${anywhere}::tsquery AND ${isShownTo(viewerId)}
+    ORDER BY username = ${FIELDS.username.tidy(typed)} DESC, search_vector @@ ${inNames}::tsquery DESC,
+      followers_count DESC, id
+    LIMIT 12`);
+  return rows.map((row) => presentDesigner(settings.siteUrl, row));
+};
+
+export const search = async (
+  context: Context,
+  viewerId: ViewerId,
+  query: PageQuery & { q: string },
+): Promise<CardPage & { designers: Designer[] }> => {
+  const paging = pagingOf(context, query);
+  const words = toSearchQuery(query.q);
+  if (!words) return { designers: [], items: [], nextCursor: null };
+  const designers = paging.after ? [] : await findDesigners(context, viewerId, words, query.q);
+  return { designers, ...(await findShots(context, viewerId, words, paging)) };
+};

@@ -1,0 +1,15 @@
+import { API } from "@tackwall/contract/api";
+import type { Context } from "#server/context";
+import { type Route, route } from "#server/http/route";
+import { deleteShot, listUnpublishedShots, readShot, updateShot } from "./service";
+
+export const shotRoutes = (context: Context): Route[] => [
+  route(API.getShot, ({ viewer, params }) => readShot(context, viewer?.id, params.id)),
+  route(API.updateShot, ({ viewer, params, body }) =>
+    updateShot(context, viewer.id, params.id, body),
+  ),
+  route(API.deleteShot, ({ viewer, params }) => deleteShot(context, viewer.id, params.id)),
+  route(API.listUnpublishedShots, ({ viewer, query }) =>
+    listUnpublishedShots(context, viewer.id, query),
+  ),
+];
