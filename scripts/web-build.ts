@@ -5,9 +5,10 @@ import { promisify } from "node:util";
 import { brotliCompress, gzip } from "node:zlib";
 import { lock } from "proper-lockfile";
 import { glob } from "tinyglobby";
-import { runExpo } from "./expo";
+import { expoOptions } from "./expo";
 import { fingerprint } from "./fingerprint";
 import { inRepository } from "./paths";
+import { runTool } from "./tool";
 
 const BUILDS = inRepository(".cache/web");
 const KEEP_UNUSED_MS = 7 * 24 * 60 * 60 * 1000;
@@ -40,9 +41,8 @@ const removeUnusedBuilds = async (): Promise<void> => {
 
 const exportTo = async (folder: string, pushGateway?: string): Promise<void> => {
   const draft = join(BUILDS, "draft");
-  await runExpo(["export", "--platform", "web", "--output-dir", draft], {
-    PUSH_GATEWAY: pushGateway,
-  });
+  const options = expoOptions({ PUSH_GATEWAY: pushGateway });
+  await runTool("expo", ["export", "--platform", "web", "--output-dir", draft], options);
   await precompress(draft);
   await rename(draft, folder);
 };

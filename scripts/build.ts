@@ -1,0 +1,4 @@
+import { buildRelease } from "./release";
+
+await buildRelease();
+console.error("Built dist/");
