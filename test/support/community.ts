@@ -1,5 +1,6 @@
 import type { Operation } from "@tackwall/contract/api";
 import type { Page } from "@tackwall/contract/schemas/common";
+import type { Category } from "@tackwall/contract/vocabulary";
 import type { Context } from "#server/context";
 import { newId } from "#server/db/ids";
 import type { ShotFields, ShotRow } from "#server/db/models/shot";
@@ -11,13 +12,8 @@ import type { Client, Input } from "./client";
 type Site = { context: Context };
 type Identified = { id: string };
 
-let lastTime = 0;
-
-/** Never the same twice, so that shots made in a row are ordered, and never in the future. */
-const nextTime = (): Date => {
-  lastTime = Math.max(lastTime + 1, Date.now() - 60_000);
-  return new Date(lastTime);
-};
+// Never the same twice, so that shots made in a row are in order, and never in the future.
+let lastTime = Date.now() - 3_600_000;
 
 /** A published shot's rows, without its files, for tests that aren't about publishing. */
 export const addShot = async (
@@ -46,9 +42,30 @@ export const addShot = async (
     title: "Untitled",
     category: "branding",
     status: "published",
-    publishedAt: nextTime(),
+    publishedAt: new Date(++lastTime),
     ...fields,
   });
+};
+
+/** Bare published shots in one statement. Gives their ids. */
+export const addManyShots = async (
+  { context: { db } }: Site,
+  owner: Identified,
+  count: number,
+  category: Category = "branding",
+): Promise<string[]> => {
+  const ids = Array.from({ length: count }, newId);
+  await db.query(
+    `WITH media AS (
+       INSERT INTO media_assets (id, owner_id, kind, mime, size_bytes, width, height, color, thumb_key, original_key)
+       SELECT unnest($1::text[]), $2, 'image', 'image/png', 1, 800, 600, '#000000', 'media/thumb.webp', ''
+       RETURNING id
+     )
+     INSERT INTO shots (id, owner_id, media_id, status, category, title, published_at)
+     SELECT id, $2, id, 'published', $3, 'Untitled', now() FROM media`,
+    [ids, owner.id, category],
+  );
+  return ids;
 };
 
 export const changeStanding = async (

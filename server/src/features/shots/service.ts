@@ -91,7 +91,7 @@ export const updateShot = (
 /** Deletes shots, whoever owns them: from every list, bucket and inbox, and then their files. */
 export const removeShots = (context: Context, shotIds: string[]): Promise<void> =>
   context.db.transaction(async () => {
-    const { Shot, BucketItem, ActivityEvent } = context.models;
+    const { Shot, Like, BucketItem, ActivityEvent } = context.models;
     const ofTheseShots = { where: { shotId: shotIds } };
     await lockRows(context, "shots", shotIds);
     const items = await BucketItem.findAll({ ...ofTheseShots, raw: true });
@@ -101,6 +101,7 @@ export const removeShots = (context: Context, shotIds: string[]): Promise<void> 
       items.map((item) => item.bucketId),
     );
     await BucketItem.destroy(ofTheseShots);
+    await Like.destroy(ofTheseShots);
     await ActivityEvent.destroy(ofTheseShots);
     const [, shots] = await Shot.update(
       { status: "deleted", prominence: 0 },
