@@ -2,11 +2,13 @@ import { existsSync } from "node:fs";
 import { mkdir, mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import express, { type RequestHandler } from "express";
+import express from "express";
 import type { Logger } from "pino";
 import { openEmbeddedDatabase } from "#dev/embedded-database";
 import { type Mailbox, startMailbox } from "#dev/mail/mailbox";
 import { mailboxRoutes } from "#dev/mail/routes";
+import { localProviders } from "#dev/providers/local-providers";
+import { createSwitches } from "#dev/switches";
 import type { Context } from "#server/context";
 import { connectDatabase } from "#server/db/database";
 import type { Environment } from "#server/environment";
@@ -32,8 +34,6 @@ export type LocalServerOptions = {
   /** What the embedded database starts from. */
   snapshot?: Blob;
   log?: Logger;
-  /** Sees every request before the server does. */
-  intercept?: RequestHandler;
 };
 
 export type LocalServer = {
@@ -78,6 +78,7 @@ const assemble = async (
   closers.push(() => listener.close(GRACE_MS));
   const url = `http://${host === "0.0.0.0" ? "127.0.0.1" : host}:${listener.port}`;
 
+  const providers = localProviders(`${options.env?.SITE_URL ?? url}/dev`);
   const settings = readSettings({
     SITE_URL: url,
     DATABASE_URL: databaseUrl ?? "postgres://embedded",
@@ -87,10 +88,12 @@ const assemble = async (
     AUTH_SECRET: await secretIn(dir),
     MEDIA_DIR: options.env?.S3_BUCKET ? undefined : join(dir, "files"),
     LOG_LEVEL: "warn",
+    ...providers.env,
     ...options.env,
   });
   const log = options.log ?? createLog(settings.logLevel, process.stdout);
-  const storage = await openStorage(settings.storage);
+  const switches = createSwitches();
+  const storage = switches.around(await openStorage(settings.storage));
   const db = databaseUrl
     ? connectDatabase(settings, log)
     : await openEmbeddedDatabase({ dir: dataDir && join(dataDir, "database"), snapshot });
@@ -109,8 +112,8 @@ const assemble = async (
   closers.splice(-1, 0, server.close);
   server.startJobs();
 
-  if (options.intercept) front.use(options.intercept);
-  front.use("/dev", mailboxRoutes(mailbox));
+  front.use(switches.routes);
+  front.use("/dev", mailboxRoutes(mailbox), providers.routes);
   front.use((request, response) => server.app(request, response));
   open();
   return { url, context: server.context, mailbox };

@@ -25,6 +25,7 @@ export const DEFAULT_LIMITS = {
   uploadsPerDay: 200,
   enquiriesPerDay: 10,
   enquiriesPerDesignerPerDay: 3,
+  reportsPerDay: 100,
   writesPerMinute: 600,
 } as const;
 export type AdjustableLimits = Record<keyof typeof DEFAULT_LIMITS, number>;

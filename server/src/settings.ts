@@ -21,8 +21,10 @@ export type StorageSettings =
       isPathStyle: boolean;
     };
 
-export type OAuthClient = { clientId: string; clientSecret: string };
-export type AppleClient = { clientId: string; teamId: string; keyId: string; privateKey: string };
+/** With a `baseUrl`, the provider's paths are requested there and not from its own hosts. */
+type ProviderApp = { clientId: string; baseUrl?: string };
+export type OAuthClient = ProviderApp & { clientSecret: string };
+export type AppleClient = ProviderApp & { teamId: string; keyId: string; privateKey: string };
 
 export type Settings = {
   /** An origin, without a trailing slash. */
@@ -40,6 +42,8 @@ export type Settings = {
   logLevel: (typeof LOG_LEVELS)[number];
   operator: { name: string; address?: string; email: string };
   providers: { google?: OAuthClient; apple?: AppleClient; github?: OAuthClient };
+  /** Where a social sign-in may return to, beside the site and the app's own scheme. */
+  extraRedirectUris: string[];
   appLinks: { appleTeamId?: string; androidFingerprints: string[] };
   limits: AdjustableLimits;
 };
@@ -126,16 +130,20 @@ const readStorage = ({ read, isAnySet }: EnvironmentReader): StorageSettings => 
 };
 
 const readProviders = ({ read, isAnySet }: EnvironmentReader): Settings["providers"] => {
-  const client = (id: string, secret: string): OAuthClient | undefined =>
-    isAnySet(id, secret)
-      ? { clientId: read(id, Text), clientSecret: read(secret, Text) }
+  const app = (prefix: string): ProviderApp => ({
+    clientId: read(`${prefix}_CLIENT_ID`, Text),
+    baseUrl: read(`${prefix}_BASE_URL`, url(/^https?:\/\//i, "https://id.example").optional()),
+  });
+  const client = (prefix: string): OAuthClient | undefined =>
+    isAnySet(`${prefix}_CLIENT_ID`, `${prefix}_CLIENT_SECRET`)
+      ? { ...app(prefix), clientSecret: read(`${prefix}_CLIENT_SECRET`, Text) }
       : undefined;
   return {
-    google: client("GOOGLE_CLIENT_ID", "GOOGLE_CLIENT_SECRET"),
-    github: client("GITHUB_CLIENT_ID", "GITHUB_CLIENT_SECRET"),
+    google: client("GOOGLE"),
+    github: client("GITHUB"),
     apple: isAnySet("APPLE_CLIENT_ID", "APPLE_KEY_ID", "APPLE_PRIVATE_KEY")
       ? {
-          clientId: read("APPLE_CLIENT_ID", Text),
+          ...app("APPLE"),
           teamId: read("APPLE_TEAM_ID", Text),
           keyId: read("APPLE_KEY_ID", Text),
           privateKey: read("APPLE_PRIVATE_KEY", AppleKey),
@@ -186,6 +194,10 @@ export const readSettings = (environment: Environment): Settings =>
         email: read("OPERATOR_EMAIL", Email.optional()) ?? mailFrom?.address,
       },
       providers: readProviders(reader),
+      extraRedirectUris: read(
+        "AUTH_REDIRECT_URIS",
+        listOf(url(/^[^?#]+$/, "myapp://auth/return")).default([]),
+      ),
       appLinks: {
         appleTeamId: read(
           "APPLE_TEAM_ID",

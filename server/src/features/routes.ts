@@ -6,20 +6,20 @@ import { authRoutes } from "./auth/routes";
 import { avatarRoutes } from "./avatars/routes";
 import { blockRoutes } from "./blocks/routes";
 import { bucketRoutes } from "./buckets/routes";
+import { enquiryRoutes } from "./enquiries/routes";
 import { feedRoutes } from "./feeds/routes";
 import { fileRoutes } from "./files/routes";
 import { followRoutes } from "./follows/routes";
 import { likeRoutes } from "./likes/routes";
 import { profileRoutes } from "./profiles/routes";
 import { publishingRoutes } from "./publishing/routes";
+import { reportRoutes } from "./reports/routes";
 import { searchRoutes } from "./search/routes";
 import { shotRoutes } from "./shots/routes";
 import { siteRoutes } from "./site/routes";
+import { socialRoutes } from "./social/routes";
 import { viewRoutes } from "./views/routes";
 import { webRoutes } from "./web/routes";
-import { socialRoutes } from "./social/routes";
-import { enquiryRoutes } from "./enquiries/routes";
-import { reportRoutes } from "./reports/routes";
 
 /** The contract's endpoints are matched first, then the other paths in this order. */
 export const ROUTES: readonly ((context: Context) => Route[])[] = [

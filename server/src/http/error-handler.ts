@@ -1,5 +1,5 @@
 import type { ErrorReply } from "@tackwall/contract/schemas/error";
-import type { ErrorRequestHandler } from "express";
+import type { ErrorRequestHandler, Response } from "express";
 import { isDatabaseOutage, isDeadlock, isForeignKeyViolation } from "#server/db/failures";
 import { StorageError } from "#server/storage/storage";
 import { ApiError, notFound, unavailable } from "./errors";
@@ -8,7 +8,7 @@ import { sendJson } from "./send-json";
 /** What Express and its body parsers throw. */
 type HttpError = { status?: number; type?: string; limit?: number; expose?: boolean };
 
-export const toApiError = (error: unknown): ApiError => {
+const toApiError = (error: unknown): ApiError => {
   if (error instanceof ApiError) return error;
   if (error instanceof StorageError || isDatabaseOutage(error) || isDeadlock(error)) {
     return unavailable(error);
@@ -31,11 +31,19 @@ export const toApiError = (error: unknown): ApiError => {
   return new ApiError("internal", "Something went wrong on our side", { cause: error });
 };
 
+/** Finds the answer to an error, and keeps a failure of ours for the request's log line. */
+export const prepareRefusal = (response: Response, error: unknown): ApiError => {
+  const refusal = toApiError(error);
+  const { cause = error, retryAfterSeconds } = refusal.details;
+  if (refusal.status >= 500) response.locals.failure = cause;
+  if (retryAfterSeconds && !response.headersSent)
+    response.setHeader("Retry-After", retryAfterSeconds);
+  return refusal;
+};
+
 export const handleError: ErrorRequestHandler = (error, _request, response, _next) => {
-  const { status, code, message, details } = toApiError(error);
-  if (status >= 500) response.locals.failure = details.cause ?? error;
+  const { status, code, message, details } = prepareRefusal(response, error);
   if (response.headersSent) return void response.destroy();
-  if (details.retryAfterSeconds) response.setHeader("Retry-After", details.retryAfterSeconds);
   const { fields, link } = details;
   sendJson(response, status, { error: { code, message, fields, link } } satisfies ErrorReply);
 };

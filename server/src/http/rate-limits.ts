@@ -11,6 +11,7 @@ const RULES = {
   uploadsPerDay: { seconds: DAY, of: "uploads a day" },
   enquiriesPerDay: { seconds: DAY, of: "enquiries a day" },
   enquiriesPerDesignerPerDay: { seconds: DAY, of: "enquiries a day to one designer" },
+  reportsPerDay: { seconds: DAY, of: "reports a day" },
   writesPerMinute: { seconds: MINUTE, of: "changes a minute" },
 } satisfies Partial<Record<keyof AdjustableLimits, { seconds: number; of: string }>>;
 
