@@ -1,4 +1,4 @@
-import { createHmac, randomBytes } from "node:crypto";
+import { createHmac, randomBytes, timingSafeEqual } from "node:crypto";
 import { EncryptJWT, type JWTPayload, jwtDecrypt } from "jose";
 import type { Settings } from "./settings";
 
@@ -7,6 +7,12 @@ export const randomToken = (): string => randomBytes(32).toString("base64url");
 /** A hash that only this site can make. One made for one `purpose` is useless for any other. */
 export const keyedHash = ({ authSecret }: Settings, purpose: string, value: string): string =>
   createHmac("sha256", authSecret).update(`${purpose}\n${value}`).digest("base64url");
+
+/** Takes the same time wherever the two differ. */
+export const isSameSecret = (one: string, other: string): boolean => {
+  const [left, right] = [Buffer.from(one), Buffer.from(other)];
+  return left.length === right.length && timingSafeEqual(left, right);
+};
 
 /** A 256-bit key for one purpose. */
 export const derivedKey = (settings: Settings, purpose: string): Uint8Array =>

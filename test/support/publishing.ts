@@ -6,6 +6,8 @@ import type {
   ShotDetails,
   UploadTarget,
 } from "@tackwall/contract/schemas/shot";
+import { glob } from "tinyglobby";
+import type { Context } from "#server/context";
 import type { Client } from "./client";
 
 type Declared = { mime?: string; purpose?: MediaPurpose };
@@ -72,4 +74,11 @@ export const download = async (url: string): Promise<Buffer> => {
   const response = await fetch(url);
   if (!response.ok) throw new Error(`${url} answered ${response.status}`);
   return Buffer.from(await response.arrayBuffer());
+};
+
+/** Every file of an upload in the site's folder storage, unfinished ones included. */
+export const filesOf = ({ context }: { context: Context }, mediaId: string): Promise<string[]> => {
+  const { storage } = context.settings;
+  if (storage.kind !== "folder") throw new Error("This site doesn't keep its files in a folder");
+  return glob(`*/${mediaId}/**`, { cwd: storage.dir });
 };

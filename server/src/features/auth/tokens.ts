@@ -1,7 +1,6 @@
-import { timingSafeEqual } from "node:crypto";
 import { jwtVerify, SignJWT } from "jose";
 import type { SessionFields } from "#server/db/models/session";
-import { derivedKey, keyedHash } from "#server/secrets";
+import { derivedKey, isSameSecret, keyedHash } from "#server/secrets";
 import type { Settings } from "#server/settings";
 import { MINUTE, secondsFromNow } from "#server/time";
 
@@ -40,6 +39,5 @@ export const readAccessToken = (
 export const readRefreshToken = (settings: Settings, token = ""): Place | undefined => {
   const [id = "", generation] = token.split(".");
   const place = { id, generation: Number(generation) };
-  const [given, expected] = [Buffer.from(token), Buffer.from(refreshTokenAt(settings, place))];
-  return given.length === expected.length && timingSafeEqual(given, expected) ? place : undefined;
+  return isSameSecret(token, refreshTokenAt(settings, place)) ? place : undefined;
 };

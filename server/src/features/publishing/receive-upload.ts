@@ -1,7 +1,7 @@
-import { timingSafeEqual } from "node:crypto";
 import { Readable } from "node:stream";
 import type { Context } from "#server/context";
 import { ApiError } from "#server/http/errors";
+import { isSameSecret } from "#server/secrets";
 import { hasExpired, uploadGone, uploadInUse, uploadSignature } from "./uploads";
 
 type Delivery = { id: string; signature: string; body: Readable; announcedBytes?: number };
@@ -29,15 +29,12 @@ async function* exactly(sizeBytes: number, body: Readable): AsyncGenerator<Buffe
   if (received !== sizeBytes) throw wrongSize(received, sizeBytes);
 }
 
-const isSameSecret = (given: Buffer, expected: Buffer): boolean =>
-  given.length === expected.length && timingSafeEqual(given, expected);
-
 /** Streams an upload into a store that can't take it directly. */
 export const receiveUpload = async (
   { settings, models, storage }: Context,
   { id, signature, body, announcedBytes }: Delivery,
 ): Promise<void> => {
-  const isSigned = isSameSecret(Buffer.from(signature), Buffer.from(uploadSignature(settings, id)));
+  const isSigned = isSameSecret(signature, uploadSignature(settings, id));
   const media = isSigned && (await models.MediaAsset.findByPk(id, { raw: true }));
   if (!media || hasExpired(media)) throw uploadGone();
   if (media.state !== "pending") throw uploadInUse();

@@ -23,6 +23,7 @@ export const renderUpload = async (
 ): Promise<void> => {
   const folder = `${publicFolder(id)}/${randomBytes(9).toString("hex")}`;
   const writes: Promise<void>[] = [];
+  const attempt = new AbortController();
 
   const open: Original["open"] = async () => {
     const stream = await storage.read(originalKey, { start: 0, end: sizeBytes - 1 });
@@ -30,6 +31,8 @@ export const renderUpload = async (
     return stream;
   };
   const save: Workshop["save"] = async (name, content) => {
+    // A step that outlives a failed one must not write after the folder was cleared.
+    attempt.signal.throwIfAborted();
     const key = `${folder}/${name}`;
     const write = storage.write(key, content);
     writes.push(write);
@@ -37,6 +40,7 @@ export const renderUpload = async (
     return key;
   };
   const discard = async (): Promise<void> => {
+    attempt.abort();
     await Promise.allSettled(writes);
     if (writes.length > 0) await jobs.enqueue(removeFilesJob, { folders: [folder] });
   };

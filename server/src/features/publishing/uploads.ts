@@ -17,9 +17,10 @@ import { isSupported } from "#server/media/rejection";
 import { keyedHash } from "#server/secrets";
 import type { Settings } from "#server/settings";
 import { privateFolder } from "#server/storage/keys";
+import { DAY } from "#server/time";
 
 /** How long an upload address works. */
-export const UPLOAD_SECONDS = 86_400;
+export const UPLOAD_SECONDS = DAY;
 export const UPLOADS_PATH = `${API_PATH}/uploads`;
 
 const UNKNOWN_MIME = "application/octet-stream";
@@ -45,8 +46,7 @@ const refuseEarly = ({ mime, sizeBytes, purpose }: Declared): void => {
   if (sizeBytes === 0) throw invalid("sizeBytes", MEDIA_PROBLEMS.empty);
   const shotKind = isSupported(mime) ? KIND_BY_MIME[mime] : "video";
   const problem = mediaProblem({ kind: purpose === "avatar" ? "image" : shotKind, sizeBytes });
-  if (problem)
-    throw new ApiError("too_large", isSupported(mime) ? problem : MEDIA_PROBLEMS.unsupported);
+  if (problem) throw new ApiError("too_large", problem);
 };
 
 export const createMedia = async (
