@@ -1,4 +1,4 @@
-import { firstCharacters } from "./text";
+import { countCharacters, firstCharacters } from "./text";
 
 const scaled = (count: number, unit: number, suffix: string): string => {
   const step = count < 100 * unit ? unit / 10 : unit;
@@ -23,3 +23,15 @@ export const monogramOf = (name: string): string =>
     .slice(0, 2)
     .map((word) => firstCharacters(word.toUpperCase(), 1))
     .join("");
+
+/** A long name is set smaller on its profile. */
+export const isLongName = (name: string): boolean => countCharacters(name) > 16;
+
+/** marea.example/work */
+export const formatLink = (url: string): string => url.replace(/^https?:\/\/(?:www\.)?|\/$/g, "");
+
+export const profileTitle = (user: { displayName: string; username: string }): string =>
+  `${user.displayName} (@${user.username})`;
+
+export const pageTitle = (subject?: string): string =>
+  subject ? `${subject} · Tackwall` : "Tackwall · Design work, pinned up";

@@ -52,8 +52,11 @@ const slugOf = (title: string): string => {
   return words ? words.join("-") : "shot";
 };
 
-export const shotPath = (shot: { id: string; title: string }): `/shots/${string}` =>
-  `/shots/${shot.id}-${slugOf(shot.title)}`;
+type TitledShot = { id: string; title: string };
+
+export const shotSegment = (shot: TitledShot): string => `${shot.id}-${slugOf(shot.title)}`;
+
+export const shotPath = (shot: TitledShot): `/shots/${string}` => `/shots/${shotSegment(shot)}`;
 
 /** Reads the id from `<id>-<slug>` or a bare `<id>`. */
 export const shotIdIn = (segment: string): string => segment.replace(/-.*/s, "");

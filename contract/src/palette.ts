@@ -32,5 +32,5 @@ export const PALETTES = {
   },
 } as const;
 
-/** Holds `system`, `light` or `dark` on the device. The server's HTML reads it before its first paint. */
-export const THEME_STORAGE_KEY = "tackwall.theme";
+/** Where the app keeps `{state: {theme}}`. The server's HTML reads it before its first paint. */
+export const SETTINGS_STORAGE_KEY = "tackwall.settings";

@@ -93,10 +93,8 @@ export const ProfileChanges = z
   .meta({ id: "ProfileChanges" });
 export type ProfileChanges = z.output<typeof ProfileChanges>;
 
-export const AvatarCrop = z
-  .object({ left: Count, top: Count, size: z.int().positive() })
-  .meta({
-    id: "AvatarCrop",
-    description: "A square, in pixels of the upright picture. Without one, the centre is used.",
-  });
+export const AvatarCrop = z.object({ left: Count, top: Count, size: z.int().positive() }).meta({
+  id: "AvatarCrop",
+  description: "A square, in pixels of the upright picture. Without one, the centre is used.",
+});
 export type AvatarCrop = z.output<typeof AvatarCrop>;

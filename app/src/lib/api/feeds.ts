@@ -1,0 +1,21 @@
+import type { Category, Feed, TimeWindow } from "@tackwall/contract/vocabulary";
+import { type Paged, usePaged } from "./cache/usePaged";
+import * as api from "./generated/sdk.gen";
+import type { Designer, ShotSummary } from "./generated/types.gen";
+
+export type FeedFilters = { category?: Category; window?: Exclude<TimeWindow, "all"> };
+
+export const useFeed = (feed: Feed, { category, window }: FeedFilters): Paged<ShotSummary> =>
+  usePaged(
+    ["feed", feed, category, window],
+    ({ signal, query }) => api.listFeed({ signal, query: { ...query, feed, category, window } }),
+    // Kept for reading offline.
+    { gcTime: Number.POSITIVE_INFINITY },
+  );
+
+export const useSearch = (q: string): { shots: Paged<ShotSummary>; designers: Designer[] } => {
+  const shots = usePaged(["search", q], ({ signal, query }) =>
+    api.search({ signal, query: { ...query, q } }),
+  );
+  return { shots, designers: shots.firstPage?.designers ?? [] };
+};

@@ -1,0 +1,22 @@
+import type { Category } from "@tackwall/contract/vocabulary";
+import { currentAccount } from "@/lib/auth/session";
+import { reload } from "./cache/query-client";
+import { type Paged, usePaged } from "./cache/usePaged";
+import { type Remote, useRemote } from "./cache/useRemote";
+import * as api from "./generated/sdk.gen";
+import type { ShotSummary, User } from "./generated/types.gen";
+
+export const useProfile = (username: string): Remote<User> =>
+  useRemote(["profile", username], (signal) =>
+    api.getUserByUsername({ signal, path: { username } }),
+  );
+
+export const useDesignerShots = (id: string, category?: Category): Paged<ShotSummary> =>
+  usePaged(["designerShots", id, category], ({ signal, query }) =>
+    api.listUserShots({ signal, path: { id }, query: { ...query, category } }),
+  );
+
+export const saveFeatured = async (shotIds: string[]): Promise<void> => {
+  await api.setFeatured({ body: { shotIds } });
+  await reload(["designerShots", currentAccount()?.id]);
+};

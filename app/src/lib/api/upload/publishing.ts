@@ -1,0 +1,87 @@
+import { hasStatus, unlessGone } from "@/lib/api/api-error";
+import { queryClient, reload } from "@/lib/api/cache/query-client";
+import { useRemote } from "@/lib/api/cache/useRemote";
+import * as api from "@/lib/api/generated/sdk.gen";
+import type { PublishedShot, Shot, UnpublishedShot } from "@/lib/api/generated/types.gen";
+import type { ShotDetails } from "@/lib/api/shots";
+import { t } from "@/lib/i18n/translate";
+
+const FIRST_POLL_MS = 120;
+const SLOWEST_POLL_MS = 2000;
+const PATIENCE_MS = 10 * 60_000;
+
+export const createShot = async (
+  mediaId: string,
+  details: ShotDetails,
+  signal: AbortSignal,
+): Promise<Shot> => (await api.createShot({ signal, body: { ...details, mediaId } })).data;
+
+const processAgain = async (id: string, signal?: AbortSignal): Promise<Shot> =>
+  (await api.retryShot({ signal, path: { id }, body: {} })).data;
+
+/** Removes an upload and any unpublished shot made from it. Rejects with 409 once that is published. */
+export const discardUpload = async (id: string): Promise<void> => {
+  await api.discardMedia({ path: { id } }).catch(unlessGone);
+  await reload(["unpublished"]);
+};
+
+/** Takes an earlier attempt up where it stopped. Gives nothing when its file never arrived. */
+export const resumeShot = async (
+  mediaId: string,
+  details: ShotDetails,
+  signal: AbortSignal,
+): Promise<Shot | undefined> => {
+  const found = await createShot(mediaId, details, signal).catch((error: unknown) => {
+    if (!hasStatus(error, 404, 409)) throw error;
+  });
+  if (!found) {
+    await discardUpload(mediaId);
+    return undefined;
+  }
+  // The details may have been edited since the shot was made.
+  const { data: shot } = await api.updateShot({ signal, path: { id: found.id }, body: details });
+  return shot.status === "failed" ? processAgain(shot.id, signal) : shot;
+};
+
+const reloadMyWork = (): Promise<void> =>
+  reload(["feed", "recent"], ["designerShots"], ["profile"], ["me"]);
+
+/** Asks often at first, since a picture takes a moment, and less often while a video is encoded. */
+export const untilPublished = async (
+  created: Shot,
+  signal: AbortSignal,
+): Promise<PublishedShot> => {
+  let shot = created;
+  for (let waited = 0; shot.status === "processing" && waited < PATIENCE_MS; ) {
+    const pause = Math.min(SLOWEST_POLL_MS, Math.max(FIRST_POLL_MS, waited / 25));
+    await new Promise((resolve) => setTimeout(resolve, pause));
+    waited += pause;
+    shot = (await api.getShot({ signal, path: { id: shot.id } })).data;
+  }
+  if (shot.status !== "published") throw new Error(shot.failureReason ?? t("upload.slow"));
+  queryClient.setQueryData(["shot", shot.id], shot);
+  void reload(["unpublished"]);
+  void reloadMyWork();
+  return shot;
+};
+
+/** The member's processing and failed shots, from any of their devices. */
+export const useUnpublishedShots = (): UnpublishedShot[] =>
+  useRemote(
+    ["unpublished"],
+    async (signal) => {
+      const before = queryClient.getQueryData<UnpublishedShot[]>(["unpublished"]) ?? [];
+      const { items } = (await api.listUnpublishedShots({ signal })).data;
+      if (items.length < before.length) void reloadMyWork();
+      return { data: items };
+    },
+    {
+      refetchInterval: ({ state }) =>
+        state.data?.some((shot) => shot.status === "processing") ? SLOWEST_POLL_MS : false,
+    },
+  ).data ?? [];
+
+export const retryShot = async (id: string): Promise<void> => {
+  await processAgain(id);
+  await reload(["unpublished"], ["shot", id]);
+};

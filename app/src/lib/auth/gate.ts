@@ -1,0 +1,26 @@
+import { router } from "expo-router";
+import { confirmOnline } from "@/lib/device/network";
+import { currentAccount } from "./session";
+
+const waiting: (() => void)[] = [];
+
+/** Opens Sign-in over the current screen, and settles once it has closed, either way. */
+export const openSignIn = (): Promise<void> =>
+  new Promise((resolve) => {
+    if (waiting.push(resolve) === 1) router.navigate("/sign-in");
+  });
+
+export const signInClosed = (): void => {
+  for (const resolve of waiting.splice(0)) resolve();
+};
+
+/** Runs the action now for a member, and for anyone else once they have become one. */
+export const asMember = async (action: () => unknown): Promise<void> => {
+  if (!currentAccount()?.username) await openSignIn();
+  if (currentAccount()?.username) action();
+};
+
+/** The same for an action that changes something, which also needs a connection. */
+export const writeAsMember = (action: () => unknown): void => {
+  if (confirmOnline()) void asMember(action);
+};

@@ -1,0 +1,23 @@
+import { reloadActivity } from "@/lib/api/activity";
+import { restoreCache } from "@/lib/api/cache/stored-cache";
+import { connectApi } from "@/lib/api/http";
+import { startCrashReports } from "@/lib/device/crash-reports";
+import { watchNetwork } from "@/lib/device/network";
+import { pushGateway } from "@/lib/push/installed-gateway";
+import { loadDeviceStores } from "@/lib/storage/device-store";
+import { showToast } from "@/lib/toast";
+import { loadFonts } from "@/theme/fonts";
+
+/** Starts the app's services, and settles when the first screen can be drawn in its final look. */
+export const launch = async (): Promise<void> => {
+  // First, because configuring NetInfo drops the listener that Bugsnag adds.
+  watchNetwork();
+  startCrashReports();
+  connectApi();
+  pushGateway?.onReceive(({ message }) => {
+    showToast(message);
+    void reloadActivity();
+  });
+  // The app still works with a system font, or without what the device had stored.
+  await Promise.allSettled([loadFonts(), loadDeviceStores().then(restoreCache)]);
+};

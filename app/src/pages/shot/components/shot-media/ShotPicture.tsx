@@ -1,0 +1,49 @@
+import { Image } from "expo-image";
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+import type { CardMedia, Media } from "@/lib/api/generated/types.gen";
+import { t } from "@/lib/i18n/translate";
+import { ZoomViewer } from "@/pages/shot/components/zoom-viewer/ZoomViewer";
+import { Touchable } from "@/shared/ui/touchable/Touchable";
+import { Poster } from "./Poster";
+
+export const ShotPicture = ({
+  card,
+  media,
+  label,
+}: {
+  card: CardMedia;
+  media?: Media;
+  label: string;
+}): ReactNode => {
+  const [isLoaded, setIsLoaded] = useState(false);
+  const [isZooming, setIsZooming] = useState(false);
+  return (
+    <>
+      <Touchable
+        aria-label={t("shot.zoomInto", { label })}
+        onPress={() => setIsZooming(true)}
+        onTouchStart={({ nativeEvent }) => nativeEvent.touches.length > 1 && setIsZooming(true)}
+        style={styles.picture}
+      >
+        {!isLoaded && <Poster card={card} />}
+        {media && (
+          <Image
+            source={media.lightUrl ?? media.url}
+            accessibilityLabel={label}
+            priority="high"
+            draggable={false}
+            onDisplay={() => setIsLoaded(true)}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </Touchable>
+      {isZooming && media && (
+        <ZoomViewer media={media} label={label} onClose={() => setIsZooming(false)} />
+      )}
+    </>
+  );
+};
+
+// Dimming under the pointer would misreport the work's colours.
+const styles = StyleSheet.create({ picture: { flex: 1, opacity: 1 } });

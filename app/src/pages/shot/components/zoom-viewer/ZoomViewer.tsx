@@ -1,0 +1,70 @@
+import { Image } from "expo-image";
+import { type ReactNode, Suspense, useState } from "react";
+import { Modal, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { Media } from "@/lib/api/generated/types.gen";
+import { groundOf } from "@/shared/shot/thumbnail/Thumbnail";
+import { Gestures } from "@/shared/ui/gestures/gestures";
+import { Column } from "@/shared/ui/layout/Column";
+import { TopBar } from "@/shared/ui/screen/TopBar";
+import { useColors } from "@/theme/scheme";
+import { SIZE } from "@/theme/tokens";
+import { useLayout } from "@/theme/useLayout";
+
+const LEAST_MAX_SCALE = 4;
+// Android refuses to draw a bitmap of over 100 MB.
+const SHARP_PIXELS = 25_000_000;
+
+export const ZoomViewer = ({
+  media,
+  label,
+  onClose,
+}: {
+  media: Media;
+  label: string;
+  onClose: () => void;
+}): ReactNode => {
+  const { width, height } = useLayout();
+  const { top, bottom } = useSafeAreaInsets();
+  const [isSharp, setIsSharp] = useState(false);
+  const frame = { width, height: height - top - bottom - SIZE.bar - SIZE.touch };
+  const fit = Math.min(frame.width / media.width, frame.height / media.height);
+  const stage = {
+    frame,
+    content: { width: media.width * fit, height: media.height * fit },
+    maxScale: Math.max(LEAST_MAX_SCALE, 1 / fit),
+  };
+
+  return (
+    <Modal
+      aria-label={label}
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
+      onRequestClose={onClose}
+    >
+      <Column isGrowing style={{ paddingTop: top, backgroundColor: useColors().page }}>
+        <TopBar exit="close" onExit={onClose} />
+        <Suspense>
+          <Gestures.PanZoom stage={stage} label={label}>
+            <View style={[StyleSheet.absoluteFill, { backgroundColor: groundOf(media) }]} />
+            {!isSharp && (
+              <Image
+                source={media.lightUrl ?? media.url}
+                accessibilityLabel=""
+                style={StyleSheet.absoluteFill}
+              />
+            )}
+            <Image
+              source={media.url}
+              allowDownscaling={media.width * media.height > SHARP_PIXELS}
+              accessibilityLabel=""
+              onDisplay={() => setIsSharp(true)}
+              style={StyleSheet.absoluteFill}
+            />
+          </Gestures.PanZoom>
+        </Suspense>
+      </Column>
+    </Modal>
+  );
+};

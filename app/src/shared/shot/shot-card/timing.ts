@@ -1,0 +1,3 @@
+export const DOUBLE_TAP_MS = 250;
+
+export const BURST_MS = 700;

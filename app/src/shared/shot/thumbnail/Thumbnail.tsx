@@ -1,0 +1,48 @@
+import { Image } from "expo-image";
+import type { PropsWithChildren, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { CardMedia } from "@/lib/api/generated/types.gen";
+import { themedStyles } from "@/theme/scheme";
+import { BORDER, FIXED_COLORS, RADIUS, THUMBNAIL_RATIO } from "@/theme/tokens";
+
+type Props = PropsWithChildren<{ media: CardMedia; label?: string; isFilling?: boolean }>;
+
+/** What lies behind a picture: its own colour while it loads, or the ground that transparent work needs. */
+export const groundOf = ({ backdrop, color }: CardMedia): string =>
+  backdrop ? FIXED_COLORS[backdrop] : color;
+
+export const Thumbnail = ({ media, label = "", isFilling, children }: Props): ReactNode => {
+  const styles = useStyles();
+  return (
+    <View
+      style={[
+        styles.frame,
+        { backgroundColor: groundOf(media) },
+        isFilling ? styles.filling : styles.proportioned,
+      ]}
+    >
+      <Image
+        source={media.thumbUrl}
+        recyclingKey={media.thumbUrl}
+        accessibilityLabel={label}
+        draggable={false}
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={[StyleSheet.absoluteFill, styles.edge]} />
+      {children}
+    </View>
+  );
+};
+
+const useStyles = themedStyles((colors) => ({
+  proportioned: { aspectRatio: THUMBNAIL_RATIO },
+  filling: { flex: 1 },
+  frame: { overflow: "hidden", borderRadius: RADIUS.box },
+  // Keeps work in the page's own colour from melting into it.
+  edge: {
+    opacity: 0.1,
+    borderWidth: BORDER.rule,
+    borderColor: colors.text,
+    borderRadius: RADIUS.box,
+  },
+}));

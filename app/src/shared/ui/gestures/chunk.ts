@@ -1,0 +1,4 @@
+import { PanZoom } from "./PanZoom";
+import { SortableRows } from "./SortableRows";
+
+export const CHUNK = { PanZoom, SortableRows };
