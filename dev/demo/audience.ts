@@ -40,7 +40,7 @@ const addFollows = async (
     const others = everyone.filter((other) => other !== id);
     const members = others.filter((other) => !studioIds.includes(other));
     return [
-      ...sample(others, 90 + noise(turn) * 160, turn).map((followerId) => ({
+      ...sample(others, 248 - turn * 13, turn).map((followerId) => ({
         followerId,
         followeeId: id,
       })),
@@ -122,7 +122,7 @@ const addBuckets = async (
 };
 
 const addViews = async ({ db }: Context, shots: Published[]): Promise<void> => {
-  const counts = shots.map(({ likes }, i) => Math.round(likes * (4 + 3 * noise(i))));
+  const counts = shots.map(({ likes }, i) => Math.round(likes * (2.5 + 2 * noise(i))));
   await db.query(sql`
     INSERT INTO views (shot_id, day, viewer)
     SELECT id, published_at::date, generate_series(1, total)::text

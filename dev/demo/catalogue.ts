@@ -31,6 +31,7 @@ export const STUDIOS: Studio[] = [
   foxed,
 ];
 
+/** The power of age by which Popular divides. */
 const GRAVITY = 1.5;
 
 /** In Popular's order. Ages are scattered so that Recent differs, and likes make up for it. */

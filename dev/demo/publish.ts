@@ -35,7 +35,7 @@ const upload = async (
   return id;
 };
 
-export const profileOf = ({ profile, hire }: Studio): ProfileChanges => {
+const profileOf = ({ profile, hire }: Studio): ProfileChanges => {
   const from = hire?.inMonths ? secondsFromNow(hire.inMonths * 31 * DAY).toISOString() : null;
   return ProfileChanges.parse({
     ...profile,

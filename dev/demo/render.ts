@@ -43,7 +43,11 @@ export const render = async (drawing: Drawing): Promise<Buffer> => {
   // ffmpeg seeks while it writes an MP4, so it needs a file.
   const folder = await mkdtemp(join(tmpdir(), "tackwall-demo-"));
   const file = join(folder, `piece.${motion.format}`);
-  const options = `-v error -f rawvideo -pix_fmt rgba -s ${size.join("x")} -r ${FRAMES_PER_SECOND} -i - ${ENCODERS[motion.format]}`;
+  const options = [
+    `-v error -f rawvideo -pix_fmt rgba -s ${size.join("x")} -r ${FRAMES_PER_SECOND} -i -`,
+    ...(motion.sound ? [`-f lavfi -i aevalsrc='${motion.sound}':d=${motion.seconds}`] : []),
+    ENCODERS[motion.format],
+  ].join(" ");
   try {
     const input = Readable.from(frames(drawing, Math.round(motion.seconds * FRAMES_PER_SECOND)));
     await execa("ffmpeg", [...options.split(" "), file], { input });

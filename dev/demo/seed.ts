@@ -3,7 +3,7 @@ import { backdate } from "./history";
 import { demoAddress, MEMBERS } from "./members";
 import type { Site } from "./publish";
 
-const REPORT_EVERY = 10;
+const REPORT_EVERY_MS = 3000;
 
 /** Fills a running server with the demo. After an interruption it carries on where it stopped. */
 export const seedDemo = async (
@@ -18,11 +18,11 @@ export const seedDemo = async (
   say("Drawing and publishing the demo shots (first start only)");
   // Imported late, so that later starts don't load the artwork and its fonts.
   const { publishCatalogue } = await import("./publish");
-  let reported = 0;
+  let reportedAt = Date.now();
   const shots = await publishCatalogue(site, (done, total) => {
-    if (done < reported + REPORT_EVERY) return;
-    reported = done - (done % REPORT_EVERY);
-    say(`  ${reported} of ${total}`);
+    if (Date.now() - reportedAt < REPORT_EVERY_MS) return;
+    reportedAt = Date.now();
+    say(`  ${done} of ${total}`);
   });
 
   say("Adding members, likes, follows and buckets");

@@ -8,7 +8,8 @@ export type Drawing = {
   ground: string;
   /** 800 by 600 unless given. */
   size?: [width: number, height: number];
-  motion?: { format: "gif" | "mp4"; seconds: number };
+  /** A video's `sound` is a waveform, as an ffmpeg expression in the seconds `t`. */
+  motion?: { format: "gif" | "mp4"; seconds: number; sound?: string };
   /** `time` goes from 0 to 1 over one loop. */
   draw: (time: number) => Svg;
 };
@@ -23,6 +24,6 @@ export type Studio = {
   avatar: Svg;
   /** Each collects the other studios' pieces that carry one of its tags. */
   buckets: { name: string; description: string; tags: string[] }[];
-  /** Roughly newest first. */
+  /** In the order of Popular, which is roughly newest first. */
   pieces: Piece[];
 };

@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
-import { at, clip, row } from "./arrange";
+import { clip, row } from "./arrange";
 import { circle, element, type Paint, rect, type Svg } from "./shapes";
 import { bold, sans } from "./type";
 
@@ -58,7 +58,7 @@ export const entry = (
   bold.end(value, 204, 23, 13, ink),
 ];
 
-/** Columns that stand on `y`. */
+/** A bar chart that stands on `y`. */
 export const bars = (
   x: number,
   y: number,

@@ -1,6 +1,8 @@
 import { circle, path, rect } from "#dev/demo/kit/shapes";
 import type { Studio } from "#dev/demo/studio";
-import { ACID, INK, pieces } from "./pieces";
+import { ferry, signs, totes } from "./applied";
+import { blackLogo, clover, twelveMarks, whiteLogo, wren } from "./marks";
+import { ACID, INK } from "./palette";
 
 export const ekmark: Studio = {
   username: "ekmark",
@@ -26,5 +28,5 @@ export const ekmark: Studio = {
       tags: ["geometric", "grid"],
     },
   ],
-  pieces,
+  pieces: [wren, twelveMarks, clover, blackLogo, signs, whiteLogo, ferry, totes],
 };

@@ -18,7 +18,7 @@ const apple = (color: string): Svg => [
 ];
 
 const tree = [
-  rect(-8, -70, 16, 70, "#4a2a1a"),
+  rect(-8, -70, 16, 70, BLUSH),
   circle(0, -120, 72, "#4f9d4a"),
   at(0, -120, around(7, circle(0, -44, 9, RED))),
 ];
@@ -47,10 +47,10 @@ export const orchard: Piece = {
   draw: () => [
     rect(0, 0, 720, 540, GOLD),
     menu("Windfall", ["Apples", "Cider", "Visit", "Basket"], GREEN),
-    serif("Picked\non\nMonday.", 32, 190, 88, GREEN),
+    serif("Picked\non\nMonday.", 32, 196, 80, GREEN),
     sans("Old varieties, posted from the tree.", 34, 424, 19, GREEN),
     button("Choose a box", 32, 452, 160, GREEN, WHITE),
-    at(545, 300, apple(RED), 1.6, 8),
+    at(544, 300, apple(RED), 1.48, 8),
     serif.mid("Ripe this week", 360, 640, 48, GREEN),
     row(
       32,
@@ -76,9 +76,9 @@ export const orchard: Piece = {
       ]),
     ),
     row(
-      90,
+      96,
       1690,
-      180,
+      170,
       times(4, (i) => at(0, 0, tree, i % 2 ? 1.25 : 1)),
     ),
     rect(0, 1690, 720, 340, RED),

@@ -1,7 +1,9 @@
 import { path, rect } from "#dev/demo/kit/shapes";
 import type { Studio } from "#dev/demo/studio";
+import { orchard } from "./orchard";
 import { WHITE } from "./page";
-import { pieces } from "./pieces";
+import { bikeShop, pottery, pricing } from "./shops";
+import { architects, conference, lostPage, surf } from "./sites";
 
 export const fold: Studio = {
   username: "fold",
@@ -27,5 +29,5 @@ export const fold: Studio = {
       tags: ["landscape"],
     },
   ],
-  pieces,
+  pieces: [bikeShop, surf, orchard, architects, lostPage, conference, pottery, pricing],
 };

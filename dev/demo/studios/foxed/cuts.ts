@@ -1,4 +1,4 @@
-import { at, mirrored, times } from "#dev/demo/kit/arrange";
+import { at, mirrored, times, warp } from "#dev/demo/kit/arrange";
 import { circle, leaf, oval, path, pen, type Svg, star } from "#dev/demo/kit/shapes";
 
 export const RUST = "#b8431f";
@@ -22,7 +22,12 @@ export const moth = (ink: string, ground: string): Svg => [
 
 export const fern = (ink: string): Svg => [
   path("M0 100V-84", pen(ink, 3)),
-  times(9, (i) => mirrored(leaf(0, 72 - i * 19, 66 - i * 6, 66 - i * 3, ink))),
+  times(11, (i) =>
+    mirrored(
+      at(0, 74 - i * 15.5, warp("scale(0.5 1)", leaf(0, 0, 80 - i * 6.2, 0, ink)), 1, 76 - i * 3),
+    ),
+  ),
+  leaf(0, -80, 22, 0, ink),
 ];
 
 export const sun = (ink: string, ground: string): Svg => [

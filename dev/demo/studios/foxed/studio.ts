@@ -1,8 +1,9 @@
 import { at } from "#dev/demo/kit/arrange";
 import { rect } from "#dev/demo/kit/shapes";
 import type { Studio } from "#dev/demo/studio";
+import { initial, lodger, natureSeries, spines } from "./books";
 import { fox, LINEN, MOSS } from "./cuts";
-import { pieces } from "./pieces";
+import { pressMark, spread, stamps } from "./ephemera";
 
 export const foxed: Studio = {
   username: "foxed",
@@ -24,5 +25,5 @@ export const foxed: Studio = {
       tags: ["night", "lighthouse", "space"],
     },
   ],
-  pieces,
+  pieces: [natureSeries, lodger, stamps, spread, spines, pressMark, initial],
 };

@@ -1,6 +1,8 @@
 import { arc, path, pen, rect } from "#dev/demo/kit/shapes";
 import type { Studio } from "#dev/demo/studio";
-import { CYAN, pieces, SLATE } from "./pieces";
+import { CYAN, SLATE } from "./palette";
+import { solar, thermostat, weatherYear } from "./readings";
+import { controls, shiftPlanner, taskBoard } from "./tools";
 
 export const gauge: Studio = {
   username: "gauge",
@@ -27,5 +29,5 @@ export const gauge: Studio = {
       tags: ["hardware", "audio", "watch"],
     },
   ],
-  pieces,
+  pieces: [solar, weatherYear, controls, thermostat, taskBoard, shiftPlanner],
 };

@@ -1,7 +1,9 @@
 import { rect } from "#dev/demo/kit/shapes";
 import { italic } from "#dev/demo/kit/type";
 import type { Studio } from "#dev/demo/studio";
-import { PAPER, pieces, RED } from "./pieces";
+import { PAPER, RED } from "./palette";
+import { broadside, freshDaily, numerals } from "./signs";
+import { ampersand, anatomy, italicStudy, sorts, waterfall, weightWave } from "./specimens";
 
 export const kernhaus: Studio = {
   username: "kernhaus",
@@ -24,5 +26,15 @@ export const kernhaus: Studio = {
       tags: ["books", "editorial"],
     },
   ],
-  pieces,
+  pieces: [
+    italicStudy,
+    freshDaily,
+    broadside,
+    weightWave,
+    ampersand,
+    numerals,
+    anatomy,
+    waterfall,
+    sorts,
+  ],
 };

@@ -1,7 +1,9 @@
 import { cycle } from "#dev/demo/kit/numbers";
 import { arc, pen, rect } from "#dev/demo/kit/shapes";
 import type { Studio } from "#dev/demo/studio";
-import { CANDY, NIGHT, pieces } from "./pieces";
+import { daySwitch, like, orbit, typing } from "./interface";
+import { CANDY, NIGHT } from "./palette";
+import { curves, ripple, titles } from "./studies";
 
 export const loopery: Studio = {
   username: "loopery",
@@ -28,5 +30,5 @@ export const loopery: Studio = {
       tags: ["character", "op art", "stickers"],
     },
   ],
-  pieces,
+  pieces: [orbit, daySwitch, ripple, typing, titles, like, curves],
 };

@@ -1,8 +1,10 @@
 import { at } from "#dev/demo/kit/arrange";
 import { rect } from "#dev/demo/kit/shapes";
 import type { Studio } from "#dev/demo/studio";
+import { tiger, toucan } from "./animals";
+import { breakfast, stickers, taco } from "./food";
 import { mango, PINK } from "./ink";
-import { pieces } from "./pieces";
+import { lucha, skull, street } from "./neighbourhood";
 
 export const tallerMango: Studio = {
   username: "mango",
@@ -19,5 +21,5 @@ export const tallerMango: Studio = {
   hire: { workTypes: ["freelance"], remote: false, confirmedDaysAgo: 8 },
   avatar: [rect(0, 0, 100, 100, PINK), at(48, 52, mango, 0.38)],
   buckets: [{ name: "Hungry", description: "Do not open before lunch.", tags: ["food"] }],
-  pieces,
+  pieces: [tiger, stickers, lucha, street, toucan, breakfast, skull, taco],
 };

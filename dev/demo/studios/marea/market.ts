@@ -27,7 +27,7 @@ export const market: Piece = {
       1,
       8,
     ),
-    italic("Festa do\nTomate", 40, 118, 96, DEEP),
+    italic("Festa do\nTomate", 40, 106, 86, DEEP),
     star(160, 370, 16, 106, 90, SUN),
     at(
       160,

@@ -1,6 +1,17 @@
 import { around, at, clip, grid, mirrored, row, times } from "#dev/demo/kit/arrange";
 import { noise } from "#dev/demo/kit/numbers";
-import { circle, leaf, oval, path, pen, rect, type Svg, star, wave } from "#dev/demo/kit/shapes";
+import {
+  circle,
+  leaf,
+  oval,
+  path,
+  pen,
+  polar,
+  rect,
+  type Svg,
+  star,
+  wave,
+} from "#dev/demo/kit/shapes";
 import { italic, mono, script, serif } from "#dev/demo/kit/type";
 import type { Piece } from "#dev/demo/studio";
 import { tideMark } from "./identity";
@@ -182,7 +193,7 @@ const tub = (flavour: string, color: string, scoop: string): Svg => [
   at(40, -230, rect(-11, -110, 22, 120, CREAM, 11), 1, 22),
   circle(0, -195, 92, scoop),
   times(5, (i) => circle(-80 + i * 40, -168, 27, scoop)),
-  times(9, (i) => oval(noise(i) * 110 - 55, -255 + i * 8, 5, 3, color)),
+  times(9, (i) => oval(...polar(22 + i * 5, i * 137, 0, -218), 5, 3, color)),
   clip(path("M-108-150h216L84 0H-84Z", color), [
     rect(-110, -150, 220, 150, color),
     times(8, (i) => circle(-98 + i * 28, 0, 14, CREAM)),

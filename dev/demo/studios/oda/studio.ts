@@ -1,7 +1,8 @@
 import { rect } from "#dev/demo/kit/shapes";
 import type { Studio } from "#dev/demo/studio";
+import { camera, headphones, radio, synthesiser, watch } from "./devices";
+import { chair, kettle, lamp } from "./home";
 import { BONE, knob, ORANGE } from "./parts";
-import { pieces } from "./pieces";
 
 export const oda: Studio = {
   username: "oda",
@@ -18,5 +19,5 @@ export const oda: Studio = {
   },
   avatar: [rect(0, 0, 100, 100, BONE), knob(50, 49, 30, ORANGE, 40)],
   buckets: [],
-  pieces,
+  pieces: [radio, synthesiser, lamp, kettle, chair, camera, watch, headphones],
 };

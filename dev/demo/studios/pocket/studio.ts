@@ -1,6 +1,9 @@
 import { circle, path, rect } from "#dev/demo/kit/shapes";
 import type { Studio } from "#dev/demo/studio";
-import { LIME, PINE, pieces } from "./pieces";
+import { budget, plantCare, weather } from "./everyday";
+import { noodles, player, watchFaces } from "./leisure";
+import { LIME, PINE } from "./palette";
+import { boardingPass, planner } from "./travel";
 
 export const pocket: Studio = {
   username: "pocket",
@@ -32,5 +35,5 @@ export const pocket: Studio = {
       tags: ["chart", "dashboard"],
     },
   ],
-  pieces,
+  pieces: [budget, weather, player, boardingPass, watchFaces, plantCare, planner, noodles],
 };

@@ -1,7 +1,9 @@
 import { grid, times } from "#dev/demo/kit/arrange";
 import { circle, rect } from "#dev/demo/kit/shapes";
 import type { Studio } from "#dev/demo/studio";
-import { pieces, RED, WHITE } from "./pieces";
+import { concrete, openEye, swim, tickets, tileSystem } from "./city";
+import { lateSet, nocturnes, sleeve } from "./music";
+import { RED, WHITE } from "./palette";
 
 export const raster: Studio = {
   username: "raster",
@@ -26,5 +28,5 @@ export const raster: Studio = {
     ),
   ],
   buckets: [{ name: "Repeat", description: "Patterns, by anyone.", tags: ["pattern"] }],
-  pieces,
+  pieces: [lateSet, swim, tileSystem, nocturnes, openEye, concrete, tickets, sleeve],
 };

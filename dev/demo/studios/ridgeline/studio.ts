@@ -1,7 +1,8 @@
 import { circle, rect } from "#dev/demo/kit/shapes";
 import type { Studio } from "#dev/demo/studio";
-import { pieces } from "./pieces";
+import { aurora, balloons, dunes, tent, tulips, viaduct } from "./land";
 import { peak } from "./scenery";
+import { lake, lighthouse, whale } from "./water";
 
 export const ridgeline: Studio = {
   username: "ridgeline",
@@ -28,5 +29,5 @@ export const ridgeline: Studio = {
       tags: ["animals", "bird", "fox"],
     },
   ],
-  pieces,
+  pieces: [dunes, tent, lake, lighthouse, viaduct, balloons, whale, tulips, aurora],
 };
