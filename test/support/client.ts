@@ -33,7 +33,7 @@ export type Client = {
   call: <Name extends Operation>(name: Name, input?: Input) => Promise<ReplyOf<Name>>;
 };
 
-const pathOf = ({ path }: Endpoint, { params = {}, query = {} }: Input): string => {
+export const pathOf = ({ path }: Endpoint, { params = {}, query = {} }: Input): string => {
   const search = new URLSearchParams();
   for (const [name, value] of Object.entries(query)) {
     if (value !== undefined && value !== null) search.set(name, String(value));
