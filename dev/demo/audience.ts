@@ -33,21 +33,18 @@ const addMembers = async ({ models }: Context): Promise<Person[]> => {
 
 const addFollows = async (
   { models }: Context,
-  studioIds: string[],
+  shots: Published[],
   everyone: string[],
 ): Promise<void> => {
-  const follows = studioIds.flatMap((id, turn) => {
+  const studios = studiosById(shots);
+  const members = everyone.filter((id) => !studios.has(id));
+  const follows = [...studios].flatMap(([id, { pieces }], turn) => {
     const others = everyone.filter((other) => other !== id);
-    const members = others.filter((other) => !studioIds.includes(other));
+    const followers = sample(others, pieces.length * 14 + noise(turn) * 70, turn);
+    const followees = sample(members, 8 + noise(turn, 1) * 30, -turn);
     return [
-      ...sample(others, 248 - turn * 13, turn).map((followerId) => ({
-        followerId,
-        followeeId: id,
-      })),
-      ...sample(members, 8 + noise(turn, 1) * 30, -turn).map((followeeId) => ({
-        followerId: id,
-        followeeId,
-      })),
+      ...followers.map((followerId) => ({ followerId, followeeId: id })),
+      ...followees.map((followeeId) => ({ followerId: id, followeeId })),
     ];
   });
   await models.Follow.bulkCreate(
@@ -164,9 +161,8 @@ const addEnquiries = async ({ models }: Context, members: Person[]): Promise<voi
 /** Adds the members and all that they did. The database's triggers keep the counts. */
 export const addAudience = async (context: Context, shots: Published[]): Promise<void> => {
   const members = await addMembers(context);
-  const studioIds = [...studiosById(shots).keys()];
-  const everyone = [...studioIds, ...members.map(({ id }) => id)];
-  await addFollows(context, studioIds, everyone);
+  const everyone = [...studiosById(shots).keys(), ...members.map(({ id }) => id)];
+  await addFollows(context, shots, everyone);
   await addBuckets(context, shots, members, await addLikes(context, shots, everyone));
   await addViews(context, shots);
   await addActivity(context, everyone);

@@ -87,9 +87,9 @@ export const sleeve: Piece = {
     [YELLOW, "#ff5fa2", "#27a9e8"].map((ink, i) =>
       overprint(
         at(
-          ...polar(112, i * 120, 350, 372),
+          ...polar(92, i * 120, 360, 374),
           clip(
-            circle(0, 0, 205, ink),
+            circle(0, 0, 178, ink),
             times(14, (line) => rect(-210, -206 + line * 30, 420, 10 + line * 1.6, ink)),
           ),
           1,
@@ -97,8 +97,9 @@ export const sleeve: Piece = {
         ),
       ),
     ),
-    heavy("trio", 30, 100, 96, BLACK, -0.02),
-    bold.end("Live in\nBasel", 668, 56, 26, BLACK),
+    heavy("trio", 30, 172, 88, BLACK, -0.02),
+    bold.end("Live in\nBasel", 668, 130, 26, BLACK),
+    mono("STEREO · RS 014", 32, 42, 16, BLACK),
     mono("PIANO · BASS · DRUMS", 32, 672, 16, BLACK),
   ],
 };
