@@ -60,16 +60,24 @@ const list = (
 });
 
 const COMMAS = /[,，、،\n]/;
-const COMMAS_OR_NEXT_HASH = /[,，、،\n]|\s(?=[#＃])/;
+const COMMAS_OR_NEXT_HASH = /[,，、،\n]|\s(?=[#＃])|[#＃](?=\S)/;
 // A colon before a digit starts a port, as in `marea.example:8080`.
 const SCHEME = /^[a-z][a-z0-9+.-]*:(?!\d)/i;
 const WEB_ADDRESS =
   /^https?:\/\/(?:[\p{L}\p{M}\p{N}_-]+\.)+[\p{L}\p{M}\p{N}-]+\.?(?::\d{1,5})?(?:[/?#]\S*)?$/u;
 const EMAIL_ADDRESS =
   /^[a-z0-9!#$%&'*+/=?^_`{|}~-]+(?:\.[a-z0-9!#$%&'*+/=?^_`{|}~-]+)*@(?:[\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]{2,}$/u;
+const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+// What Arabic and Persian number pads type. Each one's value is its last hex digit.
+const EASTERN_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
+
+const tidyCode = (typed: string): string =>
+  tidyKey(typed)
+    .replace(/[\s-]/g, "")
+    .replace(EASTERN_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
 
 const tidyLink = (typed: string): string => {
-  const link = tidyLine(typed);
+  const link = tidyLine(typed.replace(DIRECTION_MARKS, ""));
   if (link === "") return link;
   return SCHEME.test(link)
     ? link.replace(SCHEME, (scheme) => scheme.toLowerCase())
@@ -88,12 +96,12 @@ const link = matching(
 
 export const FIELDS = {
   email: matching(
-    text("An e-mail address", 254, { tidy: tidyKey }),
+    text("An e-mail address", 254, { tidy: (typed) => tidyKey(typed).replace(/’/g, "'") }),
     EMAIL_ADDRESS,
     "Enter an e-mail address, like you@studio.example",
   ),
   code: matching(
-    text("The code", LIMITS.codeLength, { tidy: (typed) => tidyKey(typed).replace(/[\s-]/g, "") }),
+    text("The code", LIMITS.codeLength, { tidy: tidyCode }),
     /^\d{6}$/,
     "Enter the six digits from the e-mail",
   ),

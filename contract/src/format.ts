@@ -11,18 +11,19 @@ export const formatCount = (count: number): string => {
   return count < 1e6 ? scaled(count, 1e3, "k") : scaled(count, 1e6, "m");
 };
 
-/** 0:12. Videos last under a minute. */
+/** 0:12. Videos last under a minute. A half rounds down, so the longest shows as 0:30. */
 export const formatDuration = (seconds: number): string =>
-  `0:${String(Math.max(1, Math.round(seconds))).padStart(2, "0")}`;
+  `0:${String(Math.max(1, Math.ceil(seconds - 0.5))).padStart(2, "0")}`;
 
 /** The one or two characters that stand in for a missing avatar. */
 export const monogramOf = (name: string): string =>
   name
     .split(/[\s_]+/)
+    .map((word) => word.replace(/^\p{P}+/u, ""))
     .filter(Boolean)
     .slice(0, 2)
     .map((word) => firstCharacters(word.toUpperCase(), 1))
-    .join("");
+    .join("") || firstCharacters(name, 1);
 
 /** A long name is set smaller on its profile. */
 export const isLongName = (name: string): boolean => countCharacters(name) > 16;
