@@ -53,8 +53,8 @@ const socketTo = (engine: PGlite): Duplex => {
 const lockFolder = async (dir: string): Promise<() => Promise<void>> => {
   await mkdir(dir, { recursive: true });
   try {
-    const retries = { retries: 14, factor: 1, minTimeout: 500 };
-    return await lock(dir, { stale: 5000, update: 1000, retries });
+    const retries = { retries: 24, factor: 1, minTimeout: 500 };
+    return await lock(dir, { stale: 10_000, update: 1000, retries });
   } catch (cause) {
     throw new Error(
       `Another Tackwall is using ${dir}. Stop it, or set DATA_DIR to another folder.`,

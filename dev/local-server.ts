@@ -2,6 +2,7 @@ import { existsSync } from "node:fs";
 import { mkdir, mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { AUTH_RETURN_PATH } from "@tackwall/contract/links";
 import express from "express";
 import type { Logger } from "pino";
 import { openEmbeddedDatabase } from "#dev/embedded-database";
@@ -82,12 +83,14 @@ const assemble = async (
   const settings = readSettings({
     SITE_URL: url,
     DATABASE_URL: databaseUrl ?? "postgres://embedded",
-    SMTP_URL: mailbox.smtpUrl,
+    // The mailbox pauses before it greets each new connection.
+    SMTP_URL: `${mailbox.smtpUrl}?pool=true`,
     MAIL_FROM: "Tackwall <hello@tackwall.example>",
     OPERATOR_EMAIL: "operator@tackwall.example",
     AUTH_SECRET: await secretIn(dir),
     MEDIA_DIR: options.env?.S3_BUCKET ? undefined : join(dir, "files"),
     LOG_LEVEL: "warn",
+    AUTH_REDIRECT_URIS: `http://localhost:${listener.port}/${AUTH_RETURN_PATH}`,
     ...providers.env,
     ...options.env,
   });

@@ -9,29 +9,27 @@ import { startWorkers, type Workers } from "./jobs/workers";
 export type Server = {
   context: Context;
   app: RequestListener;
-  /** The names of the migrations that building it ran. */
-  migrated: string[];
   startJobs: () => void;
-  /** Finishes the running jobs, then closes the database. */
+  /** Finishes the running jobs, then closes the mailer and the database. */
   close: () => Promise<void>;
 };
 
 /** Builds the whole server on the parts that it is handed, and brings the database up to date. */
 export const buildServer = async (parts: Parts): Promise<Server> => {
   const context = createContext(parts);
-  const migrated = await migrate(context, JOBS);
+  await migrate(context, JOBS);
   const routes = ROUTES.flatMap((routesOf) => routesOf(context));
   let workers: Workers | undefined;
   return {
     context,
     app: createApp(context, routes),
-    migrated,
     startJobs: () => {
       workers ??= startWorkers(context, JOBS);
     },
     close: async () => {
       await workers?.stop();
       await context.jobs.boss.stop({ graceful: false });
+      context.mailer.close();
       await context.db.close();
     },
   };

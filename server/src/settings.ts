@@ -1,5 +1,4 @@
 import { createPrivateKey } from "node:crypto";
-import { FIELDS, problemWith } from "@tackwall/contract/fields";
 import { type AdjustableLimits, DEFAULT_LIMITS } from "@tackwall/contract/limits";
 import addressparser from "nodemailer/lib/addressparser";
 import { z } from "zod";
@@ -69,10 +68,13 @@ const SiteUrl = url(/^https?:\/\//i, "https://tackwall.example")
   .refine(({ href, origin }) => href === `${origin}/`, "must have nothing after its host and port")
   .transform(({ origin }) => origin);
 
-const Email = Text.refine(
-  (value) => !problemWith(FIELDS.email, value),
-  "must be an e-mail address",
+// pg takes URLs that the standard doesn't, such as one with a user and a socket in place of a host.
+const DatabaseUrl = Text.regex(
+  /^postgres(?:ql)?:\/\//,
+  "must be a URL, like postgres://user:password@host/tackwall",
 );
+
+const Email = Text.regex(/^[^\s@,<>]+@[^\s@,<>]+$/, "must be an e-mail address");
 
 const Sender = Text.transform((value) => {
   const [sender, ...others] = addressparser(value, { flatten: true });
@@ -82,13 +84,16 @@ const Sender = Text.transform((value) => {
   };
 }).pipe(z.object({ name: Text, address: Email }));
 
+const ProxyAddress = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(["loopback", "uniquelocal"]),
+]);
+
 const Proxies = z.union(
-  [
-    wholeNumber(0, 16),
-    listOf(
-      z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(["loopback", "uniquelocal"])]),
-    ),
-  ],
+  [wholeNumber(0, 16), listOf(ProxyAddress)],
   "must be the number of proxies in front of the server, or their addresses",
 );
 
@@ -174,10 +179,7 @@ export const readSettings = (environment: Environment): Settings =>
       siteUrl,
       host: read("HOST", Text.default("127.0.0.1")),
       port: read("PORT", wholeNumber(0, 65_535).default(4000)),
-      databaseUrl: read(
-        "DATABASE_URL",
-        url(/^postgres(ql)?:\/\//, "postgres://user:password@host/tackwall"),
-      ),
+      databaseUrl: read("DATABASE_URL", DatabaseUrl),
       databasePoolSize: read("DATABASE_POOL_SIZE", wholeNumber(1, 1000).default(10)),
       smtpUrl: read("SMTP_URL", url(/^smtps?:\/\/[^/]/, "smtp://user:password@host:587")),
       mailFrom,

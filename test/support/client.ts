@@ -61,7 +61,7 @@ export const createClient = (siteUrl: string, accessToken?: string): Client => {
     const body = text ? JSON.parse(text) : undefined;
     if (ok) strictEqual(status, successStatus(endpoint));
     // Parsing drops unknown fields, so a leaked one shows as a difference.
-    deepStrictEqual(body, (ok ? endpoint.reply : ErrorReply)?.parse(body));
+    deepStrictEqual((ok ? endpoint.reply : ErrorReply)?.parse(body), body);
     return { status, headers, body, error: body?.error };
   };
 

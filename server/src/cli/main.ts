@@ -54,13 +54,7 @@ program
 program
   .command("migrate")
   .description("bring the database up to date, as every command does first")
-  .action(() =>
-    withServer(({ migrated }) =>
-      console.log(
-        [...migrated.map((name) => `Ran ${name}`), "The database is up to date."].join("\n"),
-      ),
-    ),
-  );
+  .action(() => print(async () => "The database is up to date."));
 
 program
   .command("reports")

@@ -20,7 +20,7 @@ const explainWith =
   };
 
 /** Builds the server on the parts that the environment names, and closes it after `work`. */
-export const withServer = async (work: (server: Server) => Promise<void> | void): Promise<void> => {
+export const withServer = async (work: (server: Server) => Promise<void>): Promise<void> => {
   const settings = readSettings(process.env);
   const log = createLog(settings.logLevel);
   const storageName = settings.storage.kind === "s3" ? "S3_BUCKET" : "MEDIA_DIR";

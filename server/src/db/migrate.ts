@@ -4,13 +4,13 @@ import type { Job } from "#server/jobs/job";
 import { MIGRATIONS } from "./migrations/list";
 
 /**
- * Brings the tables and the job queues up to date, and gives the names of the migrations it ran.
+ * Brings the tables and the job queues up to date.
  * Processes that start together take turns, so each step happens once.
  */
 export const migrate = async (
   { db, jobs: { boss }, log }: Pick<Context, "db" | "jobs" | "log">,
   jobs: readonly Job[],
-): Promise<string[]> => {
+): Promise<void> => {
   const inTurn = <Result>(step: () => Promise<Result>): Promise<Result> =>
     db.transaction(async () => {
       await db.query("SELECT pg_advisory_xact_lock(hashtext('tackwall'), hashtext('migrate'))");
@@ -30,5 +30,4 @@ export const migrate = async (
   await inTurn(async () => {
     for (const { name } of jobs) await boss.createQueue(name);
   });
-  return names;
 };

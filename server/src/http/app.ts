@@ -9,17 +9,16 @@ import type { ApiRoute, Route } from "./route";
 import { securityHeaders } from "./security-headers";
 import { serveEndpoint } from "./serve-endpoint";
 
-const fixedLength = ({ endpoint }: ApiRoute): number => `${endpoint.path.padEnd(99)}:`.indexOf(":");
+/** `/users/by-username/followers` must be tried as a username before it is as `/users/:id/followers`. */
+const bySpecificity = (a: ApiRoute, b: ApiRoute): number =>
+  Number(a.endpoint.path.includes("/:id")) - Number(b.endpoint.path.includes("/:id"));
 
 export const createApp = (context: Context, routes: Route[]): Express => {
   const app = express().disable("x-powered-by").set("trust proxy", context.settings.trustProxy);
   app.use(logRequests(context.log));
 
   const authenticate = createAuthenticator(context);
-  // `/users/by-username/followers` must be tried before `/users/:id/followers`.
-  const apiRoutes = routes
-    .filter((each) => "endpoint" in each)
-    .sort((a, b) => fixedLength(b) - fixedLength(a));
+  const apiRoutes = routes.filter((each) => "endpoint" in each).sort(bySpecificity);
   for (const each of apiRoutes) {
     const { method, path } = each.endpoint;
     app[method](API_PATH + path, serveEndpoint(context, authenticate, each));

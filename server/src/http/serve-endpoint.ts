@@ -1,9 +1,10 @@
 import { promisify } from "node:util";
 import { type Endpoint, successStatus } from "@tackwall/contract/endpoint";
 import express, { type Request, type RequestHandler, type Response } from "express";
+import type { z } from "zod";
 import type { Context } from "#server/context";
 import type { Authenticate } from "#server/features/auth/authenticate";
-import { invalid, notFound, unavailable } from "./errors";
+import { ApiError, invalid, notFound, unavailable } from "./errors";
 import type { ApiRoute, Call } from "./route";
 import { sendJson } from "./send-json";
 import { validate } from "./validation";
@@ -33,6 +34,14 @@ const readQuery = ({ query }: Endpoint, request: Request, maxPageSize: number): 
   return values;
 };
 
+const readBody = (schema: z.ZodType, request: Request): unknown => {
+  if (request.body !== undefined) return validate(schema, request.body);
+  if (request.is("json") === false && request.headers["content-length"] !== "0") {
+    throw new ApiError("bad_request", "Send the body with Content-Type: application/json");
+  }
+  return validate(schema, {});
+};
+
 /** The one way through for every endpoint: access, input, the write limit, the handler, the reply. */
 export const serveEndpoint = (
   { settings: { limits }, db, rateLimits }: Context,
@@ -48,7 +57,7 @@ export const serveEndpoint = (
     const params = readParams(endpoint, request);
     const query = readQuery(endpoint, request, limits.maxPageSize);
     if (endpoint.body) await parseJson(request, response);
-    const body = endpoint.body && validate(endpoint.body, request.body ?? {});
+    const body = endpoint.body && readBody(endpoint.body, request);
     const call = { viewer, params, query, body, request, response };
     if (!isWrite || !viewer) return handle(call);
 

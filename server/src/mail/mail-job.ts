@@ -1,6 +1,6 @@
 import type { Context } from "#server/context";
 import type { Job } from "#server/jobs/job";
-import { isRecipientRefused, type Mail } from "./mailer";
+import type { Mail } from "./mailer";
 
 /**
  * A job that mails one stored thing, and outlasts an SMTP outage of days. Only the id is queued,
@@ -14,11 +14,6 @@ export const mailJob = (
   concurrency: 4,
   run: async (context, { id }) => {
     const mail = await compose(context, id);
-    try {
-      if (mail) await context.mailer.send(mail);
-    } catch (err) {
-      if (!isRecipientRefused(err)) throw err;
-      context.log.warn({ err, job: name, id }, "The mail server refused the recipient");
-    }
+    if (mail) await context.mailer.send(mail);
   },
 });

@@ -9,20 +9,20 @@ export type Mail = {
   html: string;
 };
 
-export type Mailer = { send: (mail: Mail) => Promise<void> };
+export type Mailer = { send: (mail: Mail) => Promise<void>; close: () => void };
 
 const LOOPBACK = /^(?:localhost|127(?:\.\d+){3}|\[::1\])$/;
 // The app waits 10 seconds for a sign-in code to go out.
 const TIMEOUT_MS = 4000;
 
-export const createMailer = ({
-  smtpUrl,
-  mailFrom,
-}: Pick<Settings, "smtpUrl" | "mailFrom">): Mailer => {
+/** Adds nodemailer's options to the URL's query, where the operator hasn't set them. */
+export const withSafeDefaults = (smtpUrl: string): string => {
   const url = new URL(smtpUrl);
+  // Mail to this same machine crosses no network, and its certificate is rarely a trusted one.
+  const isPlain = LOOPBACK.test(url.hostname) && !url.searchParams.has("requireTLS");
   const defaults = {
     secure: url.protocol === "smtps:" || url.port === "465",
-    [LOOPBACK.test(url.hostname) ? "ignoreTLS" : "requireTLS"]: true,
+    [isPlain ? "ignoreTLS" : "requireTLS"]: true,
     dnsTimeout: TIMEOUT_MS,
     connectionTimeout: TIMEOUT_MS,
     greetingTimeout: TIMEOUT_MS,
@@ -31,17 +31,25 @@ export const createMailer = ({
   for (const [option, value] of Object.entries(defaults)) {
     if (!url.searchParams.has(option)) url.searchParams.set(option, String(value));
   }
-  const transport = createTransport(url.href);
+  return url.href;
+};
+
+export const createMailer = ({
+  smtpUrl,
+  mailFrom,
+}: Pick<Settings, "smtpUrl" | "mailFrom">): Mailer => {
+  const transport = createTransport(withSafeDefaults(smtpUrl));
   return {
     send: async ({ to, ...mail }) => {
       // As a string, an address with a comma would be several recipients.
       await transport.sendMail({ ...mail, from: mailFrom, to: { name: "", address: to } });
     },
+    close: () => transport.close(),
   };
 };
 
-/** Whether the mail server refused the recipient for good, so that trying again is pointless. */
+/** Whether the address is at fault. A refusal to relay, or one by policy (5.7.x), is about us. */
 export const isRecipientRefused = (error: unknown): boolean => {
-  const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
-  return command === "RCPT TO" && [501, 550, 551, 553].includes(responseCode);
+  const { command, response = "" } = error as { command?: string; response?: string };
+  return command === "RCPT TO" && /^5(?:01|5[013])(?!.5\.7\.|.* relay)/i.test(response);
 };

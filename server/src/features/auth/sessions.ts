@@ -1,3 +1,4 @@
+import sql from "sql-template-tag";
 import type { Context } from "#server/context";
 import { type ApiError, unauthorized } from "#server/http/errors";
 import { DAY, secondsFromNow } from "#server/time";
@@ -5,12 +6,6 @@ import { issueTokens, readRefreshToken, type Tokens } from "./tokens";
 
 /** From a refresh token's last use. */
 export const SESSION_SECONDS = 60 * DAY;
-
-const ADVANCE = `
-  UPDATE sessions SET generation = $2, expires_at = $3 FROM users
-  WHERE sessions.id = $1 AND generation <= $2 AND expires_at > now()
-    AND users.id = user_id AND users.standing = 'active'
-  RETURNING user_id AS "userId"`;
 
 export const signInExpired = (): ApiError =>
   unauthorized("Your sign-in has expired. Sign in again");
@@ -48,11 +43,11 @@ export const refreshSession = async (context: Context, refreshToken?: string): P
   const { id } = place;
   const generation = place.generation + 1;
   const expiresAt = secondsFromNow(SESSION_SECONDS);
-  const [advanced] = await context.db.query<{ userId: string }>(ADVANCE, [
-    id,
-    generation,
-    expiresAt,
-  ]);
+  const [advanced] = await context.db.query<{ userId: string }>(sql`
+    UPDATE sessions SET generation = ${generation}, expires_at = ${expiresAt} FROM users
+    WHERE sessions.id = ${id} AND generation <= ${generation} AND expires_at > now()
+      AND users.id = user_id AND users.standing = 'active'
+    RETURNING user_id AS "userId"`);
   if (advanced) return issueTokens(context.settings, { ...advanced, id, generation, expiresAt });
   await endSession(context, refreshToken);
   throw signInExpired();

@@ -10,11 +10,11 @@ import { removeShot } from "#server/features/shots/service";
 import { notFound } from "#server/http/errors";
 
 /** Operators paste whole links. */
-const lastSegmentOf = (nameOrLink: string): string =>
-  /^https?:\/\/.*\/([^/?#]+)\/?(?:[?#].*)?$/.exec(nameOrLink.trim())?.[1] ?? nameOrLink.trim();
+const nameIn = (nameOrLink: string): string =>
+  /^https?:\/\/[^/]+\/(?:shots\/)?([^/?#]+)/.exec(nameOrLink.trim())?.[1] ?? nameOrLink.trim();
 
 const lockAccount = async ({ models }: Context, member: string): Promise<UserRow> => {
-  const name = FIELDS.username.tidy(lastSegmentOf(member));
+  const name = FIELDS.username.tidy(nameIn(member));
   const user = await models.User.findOne({
     where: { [name.includes("@") ? "email" : "username"]: name, standing: { [Op.ne]: "deleted" } },
     lock: true,
@@ -25,7 +25,7 @@ const lockAccount = async ({ models }: Context, member: string): Promise<UserRow
 
 export const takeDownShot = (context: Context, idOrLink: string): Promise<ShotRow> =>
   context.db.transaction(async () => {
-    const id = shotIdIn(lastSegmentOf(idOrLink));
+    const id = shotIdIn(nameIn(idOrLink));
     const shot = await context.models.Shot.findByPk(id);
     if (!shot) throw notFound(`There is no shot ${id}`);
     await removeShot(context, id);
