@@ -21,7 +21,7 @@ const explain = (error: ExecFileException): never => {
   throw hasGivenUp && !MACHINE_TROUBLE.test(error.message) ? damaged(error) : error;
 };
 
-/** Runs at the lowest priority, so that requests get the processor first. Gives the output. */
+/** Runs at low priority, so that requests get the processor first. Gives the output. */
 export const run = async (
   program: "ffmpeg" | "ffprobe",
   args: string[],
@@ -34,7 +34,7 @@ export const run = async (
     killSignal: "SIGKILL",
   });
   running.child.stdin?.end();
-  if (running.child.pid) setPriority(running.child.pid, constants.priority.PRIORITY_LOW);
+  if (running.child.pid) setPriority(running.child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
   const { stdout, stderr } = await running.catch(explain);
   // ffmpeg reports frames that lie past the end of the file, and exits with 0 all the same.
   if (stderr.includes("partial file")) throw damaged(stderr.toString());

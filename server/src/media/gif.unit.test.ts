@@ -5,11 +5,11 @@ import {
   drawQuadrants,
   drawSvg,
   expectQuadrants,
-  mediaCase,
   QUADRANTS,
   render,
   SECRET,
 } from "#test/support/media";
+import { mediaCase } from "#test/support/media-case";
 
 const animate = async (frames, options) => {
   const files = await Promise.all(frames.map((frame) => frame.png().toBuffer()));

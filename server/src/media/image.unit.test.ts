@@ -7,11 +7,11 @@ import {
   drawQuadrants,
   drawSvg,
   expectQuadrants,
-  mediaCase,
   QUADRANTS,
   render,
   SECRET,
 } from "#test/support/media";
+import { mediaCase } from "#test/support/media-case";
 
 const [RED, GREEN, BLUE, YELLOW] = QUADRANTS;
 const GREYS = [50, 105, 160, 215].map((level) => [level, level, level]);

@@ -6,11 +6,11 @@ import {
   expectQuadrants,
   ffmpeg,
   inspectServedVideo,
-  mediaCase,
   QUADRANTS,
   render,
   SECRET,
 } from "#test/support/media";
+import { mediaCase } from "#test/support/media-case";
 import { canToneMap } from "./ffmpeg";
 
 const [RED, GREEN, BLUE, YELLOW] = QUADRANTS;

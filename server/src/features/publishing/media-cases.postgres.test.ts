@@ -1,7 +1,8 @@
 import { THUMBNAIL, thumbnailAnchor } from "@tackwall/contract/media-rules";
 import sharp from "sharp";
 import { beforeAll, expect, test } from "vitest";
-import { expectQuadrants, inspectServedVideo, mediaCase } from "#test/support/media";
+import { expectQuadrants, inspectServedVideo } from "#test/support/media";
+import { mediaCase } from "#test/support/media-case";
 import type { TestMember } from "#test/support/people";
 import { download, publishFile, submitFile } from "#test/support/publishing";
 import { useTestSite } from "#test/support/site";

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { StorageError } from "#server/storage/storage";
-import { mediaCase } from "#test/support/media";
+import { mediaCase } from "#test/support/media-case";
 import type { TestMember } from "#test/support/people";
 import {
   download,

@@ -1,7 +1,7 @@
 import { MEGABYTE } from "@tackwall/contract/limits";
 import { MEDIA_PROBLEMS } from "@tackwall/contract/media-rules";
 import { beforeEach, describe, expect, test } from "vitest";
-import { mediaCase } from "#test/support/media";
+import { mediaCase } from "#test/support/media-case";
 import type { TestMember } from "#test/support/people";
 import {
   filesOf,

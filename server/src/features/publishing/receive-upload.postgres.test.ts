@@ -3,7 +3,7 @@ import { request } from "node:http";
 import { Readable } from "node:stream";
 import { beforeEach, expect, test } from "vitest";
 import type { ReplyOf } from "#test/support/client";
-import { mediaCase } from "#test/support/media";
+import { mediaCase } from "#test/support/media-case";
 import type { TestMember } from "#test/support/people";
 import { filesOf, sendFile, settled, shotBody } from "#test/support/publishing";
 import { useTestSite } from "#test/support/site";

@@ -12,23 +12,25 @@ import { findUpload, inspectUpload, uploadGone, uploadInUse } from "./uploads";
 const enqueue = ({ jobs }: Context, media: MediaAssetFields, kind: MediaKind): Promise<void> =>
   jobs.enqueue(PROCESSING_JOBS[kind], { mediaId: media.id, ownerId: media.ownerId });
 
-/** Runs `attach` and queues the processing in one transaction, unless the upload is already in use. */
+/**
+ * Runs `attach` and queues the processing in one transaction, unless the upload is already in use.
+ * Gives the id of the shot that has the upload, if one has.
+ */
 const claimUpload = async (
   context: Context,
   media: MediaAssetFields,
-  attach: () => Promise<unknown>,
-): Promise<void> => {
-  if (media.state !== "pending") return;
-  const type = await inspectUpload(context, media);
-  await context.db.transaction(async () => {
-    if (!(await advanceMedia(context, media.id, "claim", { ...type, purpose: "shot" }))) return;
-    await attach();
-    await enqueue(context, media, type.kind);
+  attach: () => Promise<{ id: string }>,
+): Promise<string | undefined> => {
+  const type = media.state === "pending" && (await inspectUpload(context, media));
+  return context.db.transaction(async () => {
+    if (type && (await advanceMedia(context, media.id, "claim", { ...type, purpose: "shot" }))) {
+      const shot = await attach();
+      await enqueue(context, media, type.kind);
+      return shot.id;
+    }
+    return (await context.models.Shot.findOne({ where: { mediaId: media.id } }))?.id;
   });
 };
-
-const shotIdOf = async ({ models }: Context, mediaId: string): Promise<string | undefined> =>
-  (await models.Shot.findOne({ attributes: ["id"], where: { mediaId }, raw: true }))?.id;
 
 export const createShot = async (
   context: Context,
@@ -36,8 +38,9 @@ export const createShot = async (
   details: ShotDetails & { mediaId: string },
 ): Promise<Shot> => {
   const media = await findUpload(context, ownerId, details.mediaId);
-  await claimUpload(context, media, () => context.models.Shot.create({ ...details, ownerId }));
-  const shotId = await shotIdOf(context, media.id);
+  const shotId = await claimUpload(context, media, () =>
+    context.models.Shot.create({ ...details, ownerId }),
+  );
   if (!shotId) throw uploadGone();
   return readShot(context, ownerId, shotId);
 };
@@ -47,15 +50,16 @@ const replaceFile = async (
   shot: Shot,
   media: MediaAssetFields,
 ): Promise<void> => {
-  await claimUpload(context, media, async () => {
+  const holderId = await claimUpload(context, media, async () => {
     const [changed] = await context.models.Shot.update(
       { mediaId: media.id, status: "processing", failureReason: null },
       { where: { id: shot.id, mediaId: shot.mediaId, status: "failed" } },
     );
     if (!changed) throw new ApiError("conflict", "Only a failed shot can be given a new file");
     await removeMedia(context, [shot.mediaId]);
+    return shot;
   });
-  if ((await shotIdOf(context, media.id)) !== shot.id) throw uploadInUse();
+  if (holderId !== shot.id) throw uploadInUse();
 };
 
 const processAgain = (context: Context, media: MediaAssetFields): Promise<void> =>

@@ -83,9 +83,8 @@ export const inspectUpload = async (
   { storage }: Context,
   media: MediaAssetFields,
 ): Promise<FileType> => {
-  const { originalKey, sizeBytes } = media;
-  const isWhole = (await storage.sizeOf(originalKey)) === sizeBytes;
-  const head = isWhole && (await storage.read(originalKey, { start: 0, end: SNIFF_BYTES - 1 }));
+  // A file appears in storage only once all of its declared bytes have arrived.
+  const head = await storage.read(media.originalKey, { start: 0, end: SNIFF_BYTES - 1 });
   if (!head) {
     if (hasExpired(media)) throw uploadGone();
     throw new ApiError("conflict", "The file hasn't fully arrived. Upload it again");
