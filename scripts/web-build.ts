@@ -11,6 +11,7 @@ import { inRepository } from "./paths";
 import { runTool } from "./tool";
 
 const BUILDS = inRepository(".cache/web");
+const PROGRESS_MS = 15_000;
 const KEEP_UNUSED_MS = 7 * 24 * 60 * 60 * 1000;
 
 const INPUTS = [
@@ -59,11 +60,13 @@ export const buildWeb = async (pushGateway?: string): Promise<string> => {
   if (!existsSync(folder)) {
     console.error(`Building the web app${pushGateway ? "" : " for release"}…`);
     await mkdir(BUILDS, { recursive: true });
+    const progress = setInterval(() => console.error("  still building…"), PROGRESS_MS).unref();
     const unlock = await lock(BUILDS, { stale: 30_000, retries: { retries: 1800, factor: 1 } });
     try {
       if (!existsSync(folder)) await exportTo(folder, pushGateway);
       await removeUnusedBuilds();
     } finally {
+      clearInterval(progress);
       await unlock();
     }
   }

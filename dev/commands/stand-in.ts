@@ -1,18 +1,10 @@
-import { startLocalServer } from "#dev/local-server";
 import { ensurePrograms } from "#dev/setup/programs";
-import { onShutdown } from "#scripts/shutdown";
 import { findLatestWebBuild } from "#scripts/web-build";
+import { readPort, serveLocally } from "./serve-locally";
 
 await ensurePrograms(["ffmpeg"]);
 const webDir = await findLatestWebBuild();
-const starting = startLocalServer({ port: Number(process.env.PORT || 4000), webDir });
-onShutdown(() =>
-  starting.then(
-    ({ close }) => close(),
-    () => undefined,
-  ),
-);
-const { url } = await starting;
+const { url } = await serveLocally({ port: await readPort(), webDir });
 
 console.log(`
 The Tackwall stand-in is ready, in memory and empty.
