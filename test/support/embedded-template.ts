@@ -5,13 +5,16 @@ import type { TestProject } from "vitest/node";
 import { openEmbeddedDatabase } from "#dev/embedded-database";
 import { migrateTemplate } from "./migrate-template";
 
+export const createSnapshot = async (): Promise<Blob> => {
+  const db = await openEmbeddedDatabase();
+  await migrateTemplate(db);
+  return db.dump().finally(db.close);
+};
+
 export const setup = async (project: TestProject): Promise<() => Promise<void>> => {
   const dir = await mkdtemp(join(tmpdir(), "tackwall-template-"));
   const file = join(dir, "database.tar");
-  const db = await openEmbeddedDatabase();
-  await migrateTemplate(db);
-  await writeFile(file, Buffer.from(await (await db.dump()).arrayBuffer()));
-  await db.close();
+  await writeFile(file, Buffer.from(await (await createSnapshot()).arrayBuffer()));
   project.provide("snapshotFile", file);
   return () => rm(dir, { recursive: true });
 };

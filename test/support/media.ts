@@ -1,4 +1,3 @@
-import { readFileSync } from "node:fs";
 import { readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { Readable } from "node:stream";
@@ -22,9 +21,6 @@ export const QUADRANTS = [
 ];
 
 export const SECRET = "private-note-wren-7731";
-
-export const mediaCase = (name: string): Buffer =>
-  readFileSync(join("test/fixtures/media-cases", name));
 
 export const drawQuadrants = (width = 480, height = 320, colors: Quadrants = QUADRANTS): Sharp =>
   sharp(Buffer.from(colors.flatMap((color) => (color ? [...color, 255] : [0, 0, 0, 0]))), {

@@ -2,7 +2,7 @@ import type { Operation } from "@tackwall/contract/api";
 import { startSession } from "#server/features/auth/sessions";
 import type { Input } from "./client";
 import { about, addShot } from "./community";
-import { mediaCase } from "./media";
+import { mediaCase } from "./media-case";
 import { type TestAccount, type TestMember, uniqueEmail } from "./people";
 import { shotBody, uploadFile } from "./publishing";
 import type { TestSite } from "./site";

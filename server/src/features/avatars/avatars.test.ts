@@ -1,7 +1,8 @@
 import { MEDIA_PROBLEMS } from "@tackwall/contract/media-rules";
 import sharp from "sharp";
 import { beforeEach, expect, test } from "vitest";
-import { drawQuadrants, expectQuadrants, mediaCase, QUADRANTS } from "#test/support/media";
+import { drawQuadrants, expectQuadrants, QUADRANTS } from "#test/support/media";
+import { mediaCase } from "#test/support/media-case";
 import type { TestMember } from "#test/support/people";
 import { download, filesOf, publishFile, shotBody, uploadFile } from "#test/support/publishing";
 import { useTestSite } from "#test/support/site";

@@ -1,0 +1,65 @@
+import { test as base, type Page } from "@playwright/test";
+import { API } from "@tackwall/contract/api";
+import { API_PATH } from "@tackwall/contract/links";
+import { type LocalServerOptions, startLocalServer } from "#dev/local-server";
+import { createClient } from "./client";
+import { createSnapshot } from "./embedded-template";
+import { signIn, signUp } from "./people";
+import type { TestSite } from "./site";
+
+type Fixtures = {
+  /** Set with `test.use({ siteOptions: { env } })`. */
+  siteOptions: LocalServerOptions;
+  /** The real server with the web app, new and empty for each test. */
+  site: TestSite;
+  /** Signs a page in by e-mail code, without going through the screens. */
+  signInAs: (member: { email: string }, otherPage?: Page) => Promise<void>;
+};
+
+export const test = base.extend<Fixtures, { snapshot: Blob }>({
+  // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern.
+  snapshot: [async ({}, use) => use(await createSnapshot()), { scope: "worker" }],
+
+  siteOptions: [{}, { option: true }],
+
+  site: async ({ snapshot, siteOptions }, use) => {
+    const webDir = process.env.WEB_DIR;
+    if (!webDir) throw new Error("Run `npm test -- journeys`, which builds the web app first.");
+    const env = { LOG_LEVEL: "error", ...siteOptions.env };
+    const server = await startLocalServer({ snapshot, webDir, ...siteOptions, env });
+    await use({
+      ...server,
+      visitor: createClient(server.url),
+      account: (email) => signIn(server, email),
+      member: (details) => signUp(server, details),
+    });
+    await server.close();
+  },
+
+  baseURL: ({ site }, use) => use(site.url),
+
+  // An uncaught error or a breach of the content security policy fails whichever journey meets it.
+  context: async ({ context }, use) => {
+    const problems: string[] = [];
+    context.on("weberror", (event) => problems.push(String(event.error().stack)));
+    context.on("console", (message) => {
+      if (message.text().includes("Content Security Policy")) problems.push(message.text());
+    });
+    await use(context);
+    base.expect(problems).toEqual([]);
+  },
+
+  signInAs: ({ page: firstPage, site }, use) =>
+    use(async ({ email }, page = firstPage) => {
+      await site.visitor.call("startEmailSignIn", { body: { email } });
+      const reply = await page.request.post(site.url + API_PATH + API.verifyEmailCode.path, {
+        data: { email, code: site.mailbox.codeFor(email), wantsCookie: true },
+        failOnStatusCode: true,
+      });
+      const { id, username } = (await reply.json()).user;
+      // The app uses its cookie only when it remembers an account.
+      const session = JSON.stringify({ state: { account: { id, username } }, version: 1 });
+      await page.goto(site.url + API_PATH + API.getHealth.path);
+      await page.evaluate((value) => localStorage.setItem("tackwall.session", value), session);
+    }),
+});
