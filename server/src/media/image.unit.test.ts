@@ -1,4 +1,4 @@
-import { crc32, deflateSync } from "node:zlib";
+import { deflateSync } from "node:zlib";
 import { MEDIA_PROBLEMS } from "@tackwall/contract/media-rules";
 import fc from "fast-check";
 import sharp from "sharp";
@@ -12,22 +12,16 @@ import {
   SECRET,
 } from "#test/support/media";
 import { mediaCase } from "#test/support/media-case";
+import { pngChunk } from "./formats/png";
 
 const [RED, GREEN, BLUE, YELLOW] = QUADRANTS;
 const GREYS = [50, 105, 160, 215].map((level) => [level, level, level]);
 const END_OF_HEADER = 33;
 
-const chunk = (type, data) => {
-  const framed = Buffer.concat([
-    Buffer.alloc(4),
-    Buffer.from(type),
-    Buffer.from(data),
-    Buffer.alloc(4),
-  ]);
-  framed.writeUInt32BE(framed.length - 12);
-  framed.writeUInt32BE(crc32(framed.subarray(4, -4)), framed.length - 4);
-  return framed;
-};
+const chunk = (type, data) => pngChunk(type, Buffer.from(data));
+
+const numbers = (type, ...values) =>
+  chunk(type, Buffer.from(Uint32Array.from(values, (value) => value * 100_000).buffer).swap32());
 
 const segment = (code, text) =>
   Buffer.concat([Buffer.of(0xff, code, 0, text.length + 2), Buffer.from(text)]);
@@ -106,6 +100,50 @@ test.each([
   expect(shot.backdrop !== null).toBe(colors.includes(null));
   await expectQuadrants(shot.full, colors);
   await expectQuadrants(shot.thumb, colors);
+});
+
+describe("a PNG that states its colours without a profile gets a true thumbnail", () => {
+  const inP3 = [
+    [185, 81, 66],
+    [95, 170, 94],
+    [67, 91, 189],
+    [214, 185, 86],
+  ];
+  const inAdobeRgb = [
+    [175, 73, 63],
+    [109, 171, 91],
+    [73, 92, 192],
+    [209, 183, 76],
+  ];
+  const adobeRgb = numbers("cHRM", 0.3127, 0.329, 0.64, 0.33, 0.21, 0.71, 0.15, 0.06);
+  const linearGreys = [8, 36, 90, 173].map((level) => [level, level, level]);
+
+  test.each([
+    ["by code", "srgb", inP3, [chunk("cICP", [12, 13, 0, 1])], QUADRANTS],
+    ["by chromaticities", "srgb", inAdobeRgb, [numbers("gAMA", 1 / 2.2), adobeRgb], QUADRANTS],
+    ["by gamma", "rgb16", linearGreys, [numbers("gAMA", 1)], GREYS],
+    ["by gamma", "b-w", linearGreys, [numbers("gAMA", 1)], GREYS],
+    ["by gamma", "grey16", linearGreys, [numbers("gAMA", 1)], GREYS],
+    [
+      "as sRGB, which overrules a gamma",
+      "srgb",
+      QUADRANTS,
+      [numbers("gAMA", 1), chunk("sRGB", [0])],
+      QUADRANTS,
+    ],
+    [
+      "by senseless numbers",
+      "srgb",
+      QUADRANTS,
+      [numbers("gAMA", 0), chunk("cHRM", Buffer.alloc(32))],
+      QUADRANTS,
+    ],
+  ])("%s, in %s", async (_way, space, stored, chunks, seen) => {
+    const file = await drawQuadrants(480, 320, stored).toColourspace(space).png().toBuffer();
+    const shot = await render(insert(file, END_OF_HEADER, ...chunks));
+    expect(shot.full.includes(Buffer.concat(chunks))).toBe(true);
+    await expectQuadrants(shot.thumb, seen);
+  });
 });
 
 test("a CMYK JPEG without a profile is served as sRGB", async () => {
