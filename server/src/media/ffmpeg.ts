@@ -1,5 +1,5 @@
 import { type ExecFileException, execFile } from "node:child_process";
-import { constants, setPriority } from "node:os";
+import { constants, getPriority, setPriority } from "node:os";
 import { promisify } from "node:util";
 import { MEGABYTE } from "@tackwall/contract/limits";
 import { damaged, tooSlow } from "./rejection";
@@ -34,7 +34,9 @@ export const run = async (
     killSignal: "SIGKILL",
   });
   running.child.stdin?.end();
-  if (running.child.pid) setPriority(running.child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
+  // Only root may give a child more priority than its parent has.
+  const priority = Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL);
+  if (running.child.pid) setPriority(running.child.pid, priority);
   const { stdout, stderr } = await running.catch(explain);
   // ffmpeg reports frames that lie past the end of the file, and exits with 0 all the same.
   if (stderr.includes("partial file")) throw damaged(stderr.toString());
