@@ -4,7 +4,8 @@ import type { Logger } from "pino";
 import { CHANNEL, type Listen } from "./signals";
 
 const RECONNECT_MS = 500;
-const PING_MS = 3000;
+const PING_MS = 1000;
+const SILENCE_MS = 3000;
 
 /** Callers that arrive while `task` runs share its next run. */
 const coalesce = (task: () => Promise<unknown>): (() => Promise<unknown>) => {
@@ -21,16 +22,22 @@ const coalesce = (task: () => Promise<unknown>): (() => Promise<unknown>) => {
   };
 };
 
-/** Keeps one connection listening for other processes' signals, through restarts and silent drops. */
+/**
+ * Keeps one connection listening for other processes' signals, through restarts and silent drops.
+ * `onVanished` is called when that connection is lost without a word from PostgreSQL.
+ */
 export const listenOn =
-  (config: pg.ClientConfig, log: Logger): Listen =>
+  (config: pg.ClientConfig, log: Logger, onVanished: () => void): Listen =>
   (onMessage) => {
     let live: { client: pg.Client; since: number } | undefined;
     let session = new AbortController();
     let isStopped = false;
 
     const drop = (reason?: unknown): void => {
-      if (live && reason) log.warn({ err: reason }, "Lost the database connection");
+      if (live && reason) {
+        log.warn({ err: reason }, "Lost the database connection");
+        if (!(reason instanceof pg.DatabaseError)) onVanished();
+      }
       live = undefined;
       session.abort();
     };
@@ -39,7 +46,7 @@ export const listenOn =
     const catchUp = coalesce(async () => live?.client.query(";").catch(drop));
 
     const listenUntilDropped = async (): Promise<void> => {
-      const client = new pg.Client({ ...config, query_timeout: PING_MS });
+      const client = new pg.Client({ ...config, query_timeout: SILENCE_MS });
       client.on("error", drop).on("notification", ({ payload = "" }) => onMessage(payload));
       session = new AbortController();
       try {

@@ -1,17 +1,26 @@
 import { randomUUID } from "node:crypto";
 import { access, mkdir, open, rename, rm, stat, writeFile } from "node:fs/promises";
-import { dirname, join } from "node:path";
+import { join } from "node:path";
+import { PUBLIC_ROOT } from "./keys";
 import { type Content, type Storage, StorageError } from "./storage";
 
-const unlessMissing = <Value>(attempt: Promise<Value>): Promise<Value | undefined> =>
+const unless = <Value>(code: string, attempt: Promise<Value>): Promise<Value | undefined> =>
   attempt.catch((error: NodeJS.ErrnoException) => {
-    if (error.code === "ENOENT") return undefined;
+    if (error.code === code) return undefined;
     throw error;
   });
 
+/** One level at a time, since a recursive mkdir would put an empty root in place of a lost one. */
+const makeFoldersFor = async (root: string, key: string): Promise<void> => {
+  let folder = root;
+  for (const name of key.split("/").slice(0, -1)) {
+    folder = join(folder, name);
+    await unless("EEXIST", mkdir(folder));
+  }
+};
+
 const writeWhole = async (path: string, content: Content): Promise<void> => {
   const partPath = `${path}.${randomUUID()}.part`;
-  await mkdir(dirname(path), { recursive: true });
   try {
     await writeFile(partPath, Buffer.isBuffer(content) ? content : content.stream, { flush: true });
     await rename(partPath, path);
@@ -23,12 +32,19 @@ const writeWhole = async (path: string, content: Content): Promise<void> => {
 
 /** Keeps files in a folder, which is made if it is missing. */
 export const createFolderStorage = async (root: string): Promise<Storage> => {
-  await mkdir(root, { recursive: true });
+  // A volume that went away must not pass for an empty one, though its mount point stays.
+  const landmark = join(root, PUBLIC_ROOT);
+  await mkdir(landmark, { recursive: true });
+
+  const unlessMissing = async <Value>(attempt: Promise<Value>): Promise<Value | undefined> => {
+    const found = await unless("ENOENT", attempt);
+    if (!found) await access(landmark);
+    return found;
+  };
 
   const at = async <Value>(key: string, use: (path: string) => Promise<Value>): Promise<Value> => {
     try {
-      // A volume that went away must not pass for an empty one.
-      await access(root);
+      await access(landmark);
       return await use(join(root, key));
     } catch (error) {
       throw new StorageError(error);
@@ -39,7 +55,8 @@ export const createFolderStorage = async (root: string): Promise<Storage> => {
     sizeOf: (key) => at(key, async (path) => (await unlessMissing(stat(path)))?.size),
     read: (key, range) =>
       at(key, async (path) => (await unlessMissing(open(path)))?.createReadStream(range)),
-    write: (key, content) => at(key, (path) => writeWhole(path, content)),
+    write: (key, content) =>
+      at(key, (path) => makeFoldersFor(root, key).then(() => writeWhole(path, content))),
     removeFolder: (folder) => at(folder, (path) => rm(path, { recursive: true, force: true })),
   };
 };
