@@ -12,7 +12,6 @@ export const bundleServer = async (outfile: string): Promise<void> => {
     platform: "node",
     format: "esm",
     target: "node20",
-    keepNames: true,
     packages: "external",
     // The contract is no published package, so it goes into the bundle.
     alias: { "@tackwall/contract": "./contract/src" },

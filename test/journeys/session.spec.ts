@@ -16,7 +16,7 @@ test("a member stays signed in across a reload, with no token where scripts can 
   await expect(page.getByText("Edit profile")).toBeVisible();
   await page.reload();
   await expect(page.getByText("Edit profile")).toBeVisible();
-  await expect(page.getByText("Harbour identity").first()).toBeVisible();
+  await expect(page.getByRole("link", { name: "Harbour identity" })).toBeVisible();
 
   const [cookie] = await page.context().cookies();
   const readable = await page.evaluate(() => JSON.stringify([document.cookie, localStorage]));
