@@ -28,7 +28,7 @@ export const ripple: Piece = {
   draw: (time) =>
     times(81, (i) => {
       const [x, y] = [(i % 9) - 4, Math.floor(i / 9) - 4];
-      const height = 100 + 80 * swing(time + 0.1 - Math.hypot(x, y) / 11);
+      const height = 100 + 80 * swing(time + 0.36 - Math.hypot(x, y) / 11);
       return at(400 + (x - y) * 39, 390 + (x + y) * 21, cube(height));
     }),
 };
