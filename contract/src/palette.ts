@@ -1,3 +1,5 @@
+import type { Backdrop } from "./vocabulary";
+
 /** The colours, shared so that the server's first paint matches the app that takes it over. */
 export const PALETTES = {
   dark: {
@@ -31,6 +33,24 @@ export const PALETTES = {
     bad: "#b3261e",
   },
 } as const;
+
+/** Colours that lie on or under the work itself, and so don't follow the theme. */
+export const FIXED_COLORS = {
+  scrim: "rgba(15, 15, 16, 0.6)",
+  mark: "rgba(15, 15, 16, 0.82)",
+  onMark: "#ffffff",
+  light: PALETTES.light.sunken,
+  dark: PALETTES.dark.panel,
+} as const;
+
+/** What lies behind a picture: its own colour while it loads, or the ground that transparent work needs. */
+export const groundOf = ({
+  backdrop,
+  color,
+}: {
+  backdrop: Backdrop | null;
+  color: string;
+}): string => (backdrop ? FIXED_COLORS[backdrop] : color);
 
 /** Where the app keeps `{state: {theme}}`. The server's HTML reads it before its first paint. */
 export const SETTINGS_STORAGE_KEY = "tackwall.settings";

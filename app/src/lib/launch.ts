@@ -1,8 +1,10 @@
 import { reloadActivity } from "@/lib/api/activity";
+import { cachePageData } from "@/lib/api/cache/page-data";
 import { restoreCache } from "@/lib/api/cache/stored-cache";
 import { connectApi } from "@/lib/api/http";
 import { startCrashReports } from "@/lib/device/crash-reports";
 import { watchNetwork } from "@/lib/device/network";
+import { readPageData } from "@/lib/navigation/first-paint";
 import { pushGateway } from "@/lib/push/installed-gateway";
 import { loadDeviceStores } from "@/lib/storage/device-store";
 import { showToast } from "@/lib/toast";
@@ -20,4 +22,5 @@ export const launch = async (): Promise<void> => {
   });
   // The app still works with a system font, or without what the device had stored.
   await Promise.allSettled([loadFonts(), loadDeviceStores().then(restoreCache)]);
+  cachePageData(readPageData());
 };

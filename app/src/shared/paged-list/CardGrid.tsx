@@ -1,3 +1,4 @@
+import { CARD_GAP, COLUMN_STEPS } from "@tackwall/contract/tokens";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Column } from "@/shared/ui/layout/Column";
@@ -16,7 +17,6 @@ export type CardGridProps<Item> = Omit<
   frame?: { width: number; gutter: number };
 };
 
-const COLUMN_STEPS = [0, 0, 560, 960, 1440];
 const SKELETON_ROWS = 3;
 
 export const CardGrid = <Item extends { id: string }>({
@@ -27,7 +27,7 @@ export const CardGrid = <Item extends { id: string }>({
   const layout = useLayout();
   const { width, gutter } = frame ?? layout;
   const columns = COLUMN_STEPS.filter((from) => Math.max(0, width - 2 * gutter) >= from).length;
-  const halfGap = (layout.isWide ? SPACE.lg : SPACE.sm + SPACE.xxs) / 2;
+  const halfGap = (layout.isWide ? CARD_GAP.wide : CARD_GAP.narrow) / 2;
   const blanks = Array.from({ length: columns * SKELETON_ROWS }, (_, index) => index);
 
   return (

@@ -1,6 +1,8 @@
+import { WORDING } from "@tackwall/contract/wording";
+
 export const enquiry = {
+  ...WORDING.enquiry,
   send: "Send",
-  title: "Get in touch",
   whoFrom: "Say who it's from. We'll e-mail you a code to check the address for their reply.",
   editMessage: "Back to the message",
   sent: "Message sent",

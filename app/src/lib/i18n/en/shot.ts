@@ -1,5 +1,7 @@
+import { WORDING } from "@tackwall/contract/wording";
+
 export const shot = {
-  by: "by {{name}}",
+  ...WORDING.shot,
   gif: "GIF",
   chooseCategory: "Choose a category",
   title: "Title",
@@ -7,9 +9,6 @@ export const shot = {
   tags: "Tags",
   altText: "Describe the picture",
   altTextHint: "Read aloud to people who can't see it.",
-  category: "Category",
-  unavailable: "This shot is unavailable",
-  unavailableWhy: "It may have been deleted, or the link may be wrong.",
   deleted: "Shot deleted",
   edit: "Edit shot",
   delete: "Delete shot",
@@ -19,9 +18,7 @@ export const shot = {
   unmute: "Unmute: {{label}}",
   mute: "Mute: {{label}}",
   zoomInto: "Zoom: {{label}}",
-  unfold: "Show the whole picture",
   saved: "Saved",
-  titleBy: "{{title}} by {{name}}",
   previous: "Previous shot",
   next: "Next shot",
   moreBy: "More by {{name}}",
@@ -29,6 +26,4 @@ export const shot = {
   ownerEdits: "Only its designer can edit it.",
   unpublished: "Not published yet",
   shot: "Shot",
-  likeNamed_one: "Like {{title}}, {{count}} like",
-  likeNamed_other: "Like {{title}}, {{count}} likes",
 } as const;

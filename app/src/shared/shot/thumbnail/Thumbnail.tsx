@@ -1,15 +1,12 @@
+import { groundOf } from "@tackwall/contract/palette";
 import { Image } from "expo-image";
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { CardMedia } from "@/lib/api/generated/types.gen";
 import { themedStyles } from "@/theme/scheme";
-import { BORDER, FIXED_COLORS, RADIUS, THUMBNAIL_RATIO } from "@/theme/tokens";
+import { BORDER, RADIUS, THUMBNAIL_RATIO } from "@/theme/tokens";
 
 type Props = PropsWithChildren<{ media: CardMedia; label?: string; isFilling?: boolean }>;
-
-/** What lies behind a picture: its own colour while it loads, or the ground that transparent work needs. */
-export const groundOf = ({ backdrop, color }: CardMedia): string =>
-  backdrop ? FIXED_COLORS[backdrop] : color;
 
 export const Thumbnail = ({ media, label = "", isFilling, children }: Props): ReactNode => {
   const styles = useStyles();

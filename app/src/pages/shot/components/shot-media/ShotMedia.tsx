@@ -1,9 +1,10 @@
 import { thumbnailAnchor } from "@tackwall/contract/media-rules";
+import { groundOf } from "@tackwall/contract/palette";
+import { SHOT_LAYOUT } from "@tackwall/contract/tokens";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Media, ShotSummary } from "@/lib/api/generated/types.gen";
 import { t } from "@/lib/i18n/translate";
-import { groundOf } from "@/shared/shot/thumbnail/Thumbnail";
 import { Button } from "@/shared/ui/button/Button";
 import { useColors } from "@/theme/scheme";
 import { useLayout } from "@/theme/useLayout";
@@ -12,12 +13,10 @@ import { ShotVideo } from "./ShotVideo";
 
 type Props = { summary: ShotSummary; media?: Media; width: number; isInView: boolean };
 
-const SHARE_OF_WINDOW = 0.78;
-
 /** A picture fits the window, except a very tall one: that keeps the full width, folded until asked for. */
 export const ShotMedia = ({ summary, media, width, isInView }: Props): ReactNode => {
   const card = summary.media;
-  const maxHeight = useLayout().height * SHARE_OF_WINDOW;
+  const maxHeight = useLayout().height * SHOT_LAYOUT.shareOfWindow;
   const [isUnfolded, setIsUnfolded] = useState(false);
   const label = summary.altText || summary.title;
   const fullHeight = (width * card.height) / card.width;

@@ -1,3 +1,4 @@
+import { SHOT_LAYOUT } from "@tackwall/contract/tokens";
 import { useIsFocused } from "expo-router";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
@@ -28,8 +29,6 @@ type Props = {
   portfolio?: Portfolio;
   onRetry?: () => unknown;
 };
-
-const INFO_WIDTH = 380;
 
 /** Drawn from the card's summary at once, and filled in when the whole shot has come. */
 export const ShotView = ({ summary, shot, portfolio, onRetry }: Props): ReactNode => {
@@ -76,6 +75,7 @@ export const ShotView = ({ summary, shot, portfolio, onRetry }: Props): ReactNod
       </TopBar>
       <ScrollView
         key={id}
+        keyboardShouldPersistTaps="handled"
         scrollEventThrottle={100}
         onScroll={({ nativeEvent }) =>
           setScrolledPast(nativeEvent.contentOffset.y > mediaHeight.current ? id : undefined)
@@ -94,7 +94,7 @@ export const ShotView = ({ summary, shot, portfolio, onRetry }: Props): ReactNod
             <ShotMedia
               summary={summary}
               media={shot?.media}
-              width={isWide ? width - 2 * gutter - INFO_WIDTH - SPACE.xxl : width}
+              width={isWide ? width - 2 * gutter - SHOT_LAYOUT.infoWidth - SPACE.xxl : width}
               isInView={scrolledPast !== id}
             />
           </View>
