@@ -1,5 +1,6 @@
-import { test as base, type Page } from "@playwright/test";
+import { test as base, type Locator, type Page } from "@playwright/test";
 import { API } from "@tackwall/contract/api";
+import { FIRST_PAINT_ID } from "@tackwall/contract/first-paint";
 import { API_PATH } from "@tackwall/contract/links";
 import { type LocalServerOptions, startLocalServer } from "#dev/local-server";
 import { createClient } from "./client";
@@ -15,6 +16,8 @@ type Fixtures = {
   /** Signs a page in by e-mail code, without going through the screens. */
   signInAs: (member: { email: string }, otherPage?: Page) => Promise<void>;
 };
+
+export const firstPaintOf = (page: Page): Locator => page.locator(`#${FIRST_PAINT_ID}`);
 
 export const test = base.extend<Fixtures, { snapshot: Blob }>({
   // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern.
@@ -47,6 +50,12 @@ export const test = base.extend<Fixtures, { snapshot: Blob }>({
     });
     await use(context);
     base.expect(problems).toEqual([]);
+  },
+
+  // Playwright then holds every step until the app has taken the server's first paint over.
+  page: async ({ page }, use) => {
+    await page.addLocatorHandler(firstPaintOf(page), async () => {});
+    await use(page);
   },
 
   signInAs: ({ page: firstPage, site }, use) =>

@@ -2,6 +2,7 @@ import type { Context } from "#server/context";
 import type { Route } from "#server/http/route";
 import { accountRoutes } from "./account/routes";
 import { activityRoutes } from "./activity/routes";
+import { appLinkRoutes } from "./app-links/routes";
 import { authRoutes } from "./auth/routes";
 import { avatarRoutes } from "./avatars/routes";
 import { blockRoutes } from "./blocks/routes";
@@ -10,7 +11,9 @@ import { enquiryRoutes } from "./enquiries/routes";
 import { feedRoutes } from "./feeds/routes";
 import { fileRoutes } from "./files/routes";
 import { followRoutes } from "./follows/routes";
+import { legalRoutes } from "./legal/routes";
 import { likeRoutes } from "./likes/routes";
+import { previewRoutes } from "./previews/routes";
 import { profileRoutes } from "./profiles/routes";
 import { publishingRoutes } from "./publishing/routes";
 import { reportRoutes } from "./reports/routes";
@@ -42,5 +45,8 @@ export const ROUTES: readonly ((context: Context) => Route[])[] = [
   searchRoutes,
   shotRoutes,
   viewRoutes,
+  previewRoutes,
+  legalRoutes,
+  appLinkRoutes,
   webRoutes,
 ];

@@ -14,7 +14,7 @@ export const logRequests = (log: Logger): RequestHandler => {
       const line = {
         requestId,
         method: request.method,
-        route: request.route?.path,
+        route: request.route?.path ?? response.locals.route,
         status: response.headersSent ? response.statusCode : undefined,
         ms: Math.round(performance.now() - startedAt),
       };

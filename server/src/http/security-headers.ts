@@ -1,6 +1,7 @@
 import type { RequestHandler } from "express";
 import helmet from "helmet";
 import type { Context } from "#server/context";
+import { EARLY_SCRIPT_HASH } from "#server/features/web/early-script";
 
 /** For pages and files. JSON replies need none of these, and `sendJson` sets their own. */
 export const securityHeaders = ({ settings, storage }: Context): RequestHandler => {
@@ -13,7 +14,7 @@ export const securityHeaders = ({ settings, storage }: Context): RequestHandler 
       useDefaults: false,
       directives: {
         defaultSrc: ["'self'"],
-        scriptSrc: ["'self'"],
+        scriptSrc: ["'self'", EARLY_SCRIPT_HASH],
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: own,
         mediaSrc: own,

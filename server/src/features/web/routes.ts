@@ -1,22 +1,28 @@
-import { readFileSync } from "node:fs";
-import { join, resolve } from "node:path";
+import { extname, resolve } from "node:path";
+import { API_PATH } from "@tackwall/contract/links";
+import compression from "compression";
 import type { RequestHandler } from "express";
 import expressStaticGzip from "express-static-gzip";
 import type { Context } from "#server/context";
+import { prepareRefusal } from "#server/http/error-handler";
 import { type Route, rawRoute } from "#server/http/route";
+import { renderAppPage } from "./document";
+import { FAILED_PAGE } from "./first-paint/dead-ends";
+import { findScreen } from "./screens";
+import { readShell } from "./shell";
+
+// A crawler that runs the app needs the rest of the API.
+const ROBOTS = `User-agent: *\nDisallow: ${API_PATH}/auth/\nDisallow: /search?\n`;
 
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@][^/]+$/;
-// A missing file must be a 404: the app's HTML in its place would be cached as a script or picture.
-const NOT_A_SCREEN =
-  /^\/(?:api|_expo|assets|fonts|media|previews|dev|\.well-known)(?:\/|$)|^\/[^/]*\.\w+$/;
 
 const cachingOf = (path: string): string => {
   if (HASHED_NAME.test(path)) return "public, max-age=31536000, immutable";
   return path.endsWith(".woff2") ? "public, max-age=2592000" : "no-cache";
 };
 
-const serveFiles = (webDir: string): RequestHandler =>
-  expressStaticGzip(webDir, {
+const serveFiles = (webDir: string): RequestHandler => {
+  const serve = expressStaticGzip(resolve(webDir), {
     enableBrotli: true,
     orderPreference: ["br"],
     index: false,
@@ -26,15 +32,34 @@ const serveFiles = (webDir: string): RequestHandler =>
       setHeaders: (response, path) => response.setHeader("Cache-Control", cachingOf(path)),
     },
   });
+  return (request, response, next) =>
+    extname(request.path) ? serve(request, response, next) : next();
+};
 
-const serveApp = (webDir: string): RequestHandler => {
-  const html = readFileSync(join(webDir, "index.html"));
-  return (request, response, next) => {
-    if (NOT_A_SCREEN.test(request.path)) next();
-    else response.type("html").set("Cache-Control", "no-cache").send(html);
+const servePages = (context: Context): RequestHandler => {
+  const shell = readShell(context.webDir);
+  return async ({ method, path, query }, response, next) => {
+    if (!["GET", "HEAD"].includes(method) || path.startsWith(`${API_PATH}/`)) return next();
+    const { route, read, missing } = findScreen(path);
+    response.locals.route = route;
+    const page = await read(context, query).catch((error: unknown) => {
+      const { status } = prepareRefusal(response, error);
+      response.status(status);
+      return status === 404 ? missing : FAILED_PAGE;
+    });
+    response.type("html").set("Cache-Control", "no-cache").end(renderAppPage(shell, page));
   };
 };
 
-/** The built web app. It answers every path that is left, so it comes last. */
-export const webRoutes = ({ webDir }: Context): Route[] =>
-  webDir ? [rawRoute("get", "/{*path}", serveFiles(resolve(webDir)), serveApp(webDir))] : [];
+/** The web build's files and the app's pages. They answer every path that is left, so they come last. */
+export const webRoutes = (context: Context): Route[] => [
+  rawRoute("get", "/robots.txt", (_request, response) => void response.type("text").send(ROBOTS)),
+  // Without a path parameter, since Express would refuse one that it can't decode.
+  rawRoute(
+    "use",
+    "/",
+    ...(context.webDir ? [serveFiles(context.webDir)] : []),
+    compression(),
+    servePages(context),
+  ),
+];

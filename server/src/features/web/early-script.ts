@@ -1,0 +1,17 @@
+import { createHash } from "node:crypto";
+import { FIRST_PAINT_ID, PRESSED_CLASS } from "@tackwall/contract/first-paint";
+import { SETTINGS_STORAGE_KEY } from "@tackwall/contract/palette";
+
+/** Runs before anything is drawn: applies the chosen theme, and notes a press that comes before the app. */
+export const EARLY_SCRIPT = `
+try {
+  document.documentElement.dataset.theme = JSON.parse(localStorage["${SETTINGS_STORAGE_KEY}"]).state.theme;
+} catch {}
+addEventListener("click", ({ target }) => {
+  for (const button of document.querySelectorAll("#${FIRST_PAINT_ID} button")) {
+    button.classList.toggle("${PRESSED_CLASS}", button.contains(target));
+  }
+});`;
+
+/** Lets the content security policy allow this script and no other inline one. */
+export const EARLY_SCRIPT_HASH = `'sha256-${createHash("sha256").update(EARLY_SCRIPT).digest("base64")}'`;
