@@ -18,7 +18,7 @@ import { COBALT, CORAL, CREAM, DEEP, OLIVE, ROSE, SUN } from "./palette";
 
 export const tideMark = (sun: string, sea: string, ground: string, time = 0): Svg =>
   clip(circle(0, 0, 120, sun), [
-    circle(0, 8 - 8 * swing(time + 0.25), 120, sun),
+    arc(0, 8 - 8 * swing(time + 0.25), 118, 260, 460, sun),
     path(`${wave(-260 + time * 80, 8, 40, 9, 12)}V130H-260Z`, pen(ground, 12, ground)),
     times(4, (i) => path(wave(-260 + time * 80, 22 + i * 27, 40, 9, 12), pen(sea, 12))),
   ]);
