@@ -1,6 +1,7 @@
 import { around, at, clip, column, grid, mirrored, times } from "#dev/demo/kit/arrange";
 import { cycle, swing } from "#dev/demo/kit/numbers";
 import {
+  arc,
   circle,
   leaf,
   oval,
