@@ -16,8 +16,11 @@ const statementOf = (sql: string | Sql, values?: unknown[]): pg.QueryConfig =>
 // pg's own promise is held by a closure that V8 puts straight into its old generation, where it
 // keeps every result's rows alive until the next full collection.
 const rowsFrom = <Row>(connection: pg.Client, statement: pg.QueryConfig): Promise<Row[]> =>
-  new Promise((resolve, reject) => {
+  new Promise<Row[]>((resolve, reject) => {
     connection.query(statement, (error, result) => (error ? reject(error) : resolve(result.rows)));
+  }).catch((error) => {
+    Error.captureStackTrace(error);
+    throw error;
   });
 
 /** Queries and models join the transaction that they are called in. */

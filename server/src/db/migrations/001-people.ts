@@ -54,5 +54,5 @@ CREATE TABLE blocks (
   CHECK (blocker_id <> blocked_id)
 );
 
-CREATE INDEX blocks_by_blocked ON blocks (blocked_id);
+CREATE INDEX blocks_by_blocked ON blocks (blocked_id, blocker_id);
 `;

@@ -1,6 +1,7 @@
 import type { ActivityType } from "@tackwall/contract/vocabulary";
 import sql, { type Sql } from "sql-template-tag";
 import type { Context } from "#server/context";
+import { exists } from "#server/db/exists";
 import { newId } from "#server/db/ids";
 
 type NewEvent = { type: ActivityType; actorId: string; shotId?: string; bucketId?: string };
@@ -25,9 +26,9 @@ export const withdrawSaveEvents = async (
   shotIds: string[],
 ): Promise<void> => {
   await db.prepared(sql`
-    UPDATE activity_events AS event SET bucket_id = other.id
-    FROM bucket_items AS item JOIN buckets AS other ON other.id = item.bucket_id
+    UPDATE activity_events AS event SET bucket_id = other.id FROM buckets AS other
     WHERE event.bucket_id = ${bucketId} AND event.shot_id = ANY (${shotIds})
-      AND item.shot_id = event.shot_id AND other.owner_id = event.actor_id`);
+      AND other.owner_id = event.actor_id
+      AND ${exists(sql`bucket_items WHERE shot_id = event.shot_id AND bucket_id = other.id`)}`);
   await models.ActivityEvent.destroy({ where: { bucketId, shotId: shotIds } });
 };

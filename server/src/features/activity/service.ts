@@ -3,7 +3,7 @@ import type { Page, PageQuery } from "@tackwall/contract/schemas/common";
 import sql from "sql-template-tag";
 import type { Context } from "#server/context";
 import { mapPage, pagingOf, pastCursor, readPage } from "#server/db/paging";
-import { BYLINE_COLUMNS, isShownTo } from "#server/features/profiles/sql";
+import { BYLINE_COLUMNS, HIDDEN_IDS, isShownTo } from "#server/features/profiles/sql";
 import { MEDIA_COLUMNS } from "#server/features/shots/sql";
 import { type EventRow, presentEvent } from "./presenter";
 
@@ -11,13 +11,12 @@ type Unread = { unreadCount: number };
 
 /** Counts only what the list shows, or the badge could never be cleared. */
 export const countUnread = async ({ db }: Context, recipientId: string): Promise<Unread> => {
-  const [row] = await db.prepared<{ total: number | null }>(sql`
-    SELECT sum(unread.count)::integer AS total FROM (
-      SELECT actor_id, count(*) FROM activity_events
-      WHERE recipient_id = ${recipientId} AND NOT is_read GROUP BY actor_id
-    ) AS unread JOIN users AS person ON person.id = unread.actor_id
-    WHERE ${isShownTo(recipientId)}`);
-  return { unreadCount: row?.total ?? 0 };
+  const [row] = await db.prepared<{ count: number }>(sql`
+    SELECT count(*)::integer FROM activity_events
+    WHERE recipient_id = ${recipientId} AND NOT is_read AND actor_id NOT IN (
+      ${HIDDEN_IDS} UNION ALL SELECT blocked_id FROM blocks WHERE blocker_id = ${recipientId}
+    )`);
+  return { unreadCount: row?.count ?? 0 };
 };
 
 export const listActivity = async (

@@ -1,3 +1,4 @@
+import { LIMITS } from "@tackwall/contract/limits";
 import type { Category } from "@tackwall/contract/vocabulary";
 import sql, { raw, type Sql } from "sql-template-tag";
 import type { Paging } from "#server/db/paging";
@@ -7,7 +8,7 @@ import type { PopularFilter } from "./ranking-sql";
 import type { Rankings } from "./rankings";
 
 // A position's rank counts down from here, as every list runs from the highest.
-const FIRST_RANK = 1000;
+const FIRST_RANK = LIMITS.popularShots;
 
 export const popularList = async (
   rankings: Rankings,
@@ -17,7 +18,9 @@ export const popularList = async (
   const { rankedAt, shotIds } =
     (after && (await rankings.madeAt(filter, after.time))) ?? (await rankings.current(filter));
   // A cursor whose ranking is gone carries on in today's: after the same shot, or else at the same depth.
-  const start = after ? shotIds.indexOf(after.id) + 1 || FIRST_RANK - after.rank + 1 : 0;
+  const start = after
+    ? shotIds.indexOf(after.id) + 1 || Math.max(FIRST_RANK - after.rank + 1, 0)
+    : 0;
   const upTo = (end?: number): Sql => sql`
     SELECT ${FIRST_RANK - start + 1} - place::integer AS rank, ${rankedAt}::timestamptz AS time, id
     FROM unnest(${shotIds.slice(start, end)}::text[]) WITH ORDINALITY AS ranked (id, place)

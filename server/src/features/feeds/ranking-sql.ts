@@ -1,6 +1,7 @@
 import { LIMITS } from "@tackwall/contract/limits";
 import type { Category, TimeWindow } from "@tackwall/contract/vocabulary";
 import sql, { empty, raw, type Sql } from "sql-template-tag";
+import { HIDDEN_IDS } from "#server/features/profiles/sql";
 import { inCategory } from "#server/features/shots/sql";
 
 export type PopularFilter = { category?: Category; window?: TimeWindow };
@@ -28,7 +29,7 @@ export const selectTopShots = ({ category, window = "all" }: PopularFilter, now:
   const isEligible = sql`
     status = 'published' ${inCategory(category)} AND published_at <= ${now}
     ${days ? sql`AND published_at >= ${new Date(now.getTime() - days * DAY_MS)}` : empty}
-    AND owner_id NOT IN (SELECT id FROM users WHERE standing <> 'active')`;
+    AND owner_id NOT IN (${HIDDEN_IDS})`;
   return sql`
     WITH tiers AS (SELECT generate_series(1, 20) AS t),
     cut AS (

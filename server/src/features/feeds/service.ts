@@ -5,6 +5,7 @@ import type { Context } from "#server/context";
 import { pagingOf } from "#server/db/paging";
 import type { ViewerId } from "#server/features/profiles/sql";
 import { type CardPage, readCards } from "#server/features/shots/cards";
+import { isLikedBy } from "#server/features/shots/sql";
 import { unauthorized } from "#server/http/errors";
 import type { Viewer } from "#server/http/route";
 import { followingList, popularList, recentList } from "./lists";
@@ -54,8 +55,8 @@ export const listFeed = async (
   if (!viewer) return page.json;
   const [own] = await context.db.prepared<{ likedIds: string[] }>(sql`
     SELECT to_json(ARRAY(
-      SELECT shot_id FROM likes
-      WHERE user_id = ${viewer.id} AND shot_id = ANY (${page.items.map(({ id }) => id)})
+      SELECT id FROM unnest(${page.items.map(({ id }) => id)}::text[]) AS shot (id)
+      WHERE ${isLikedBy(viewer.id)}
     )) AS "likedIds"
     WHERE NOT EXISTS (
       SELECT FROM blocks

@@ -1,5 +1,6 @@
 import { CATEGORIES } from "@tackwall/contract/vocabulary";
 import sql, { raw, type Sql } from "sql-template-tag";
+import { exists } from "#server/db/exists";
 
 // Pieces of queries in which a row of `users` is called `person`.
 
@@ -7,6 +8,9 @@ import sql, { raw, type Sql } from "sql-template-tag";
 export type ViewerId = string | undefined;
 
 export const HAS_PROFILE = sql`person.standing = 'active' AND person.username IS NOT NULL`;
+
+/** For leaving hidden accounts out of too many rows to look each person up. */
+export const HIDDEN_IDS = sql`SELECT id FROM users WHERE standing <> 'active'`;
 
 export const isBlockedBy = (viewerId: ViewerId): Sql =>
   sql`EXISTS (SELECT FROM blocks WHERE blocker_id = ${viewerId} AND blocked_id = person.id)`;
@@ -24,9 +28,7 @@ export const BYLINE_COLUMNS = sql`
 
 export const designerColumns = (viewerId: ViewerId): Sql => sql`
   ${BYLINE_COLUMNS}, person.headline, person.available_for_hire AS "availableForHire",
-  EXISTS (
-    SELECT FROM follows WHERE follower_id = ${viewerId} AND followee_id = person.id
-  ) AS "followedByMe"`;
+  ${exists(sql`follows WHERE follower_id = ${viewerId} AND followee_id = person.id`)} AS "followedByMe"`;
 
 export const profileColumns = (viewerId: ViewerId): Sql => sql`
   ${designerColumns(viewerId)}, bio, location, about, specialties, links,
@@ -35,9 +37,7 @@ export const profileColumns = (viewerId: ViewerId): Sql => sql`
   followers_count AS "followersCount", following_count AS "followingCount",
   shots_count AS "shotsCount", buckets_count AS "bucketsCount", created_at AS "createdAt",
   ${isBlockedBy(viewerId)} AS "blockedByMe",
-  EXISTS (
-    SELECT FROM follows WHERE follower_id = person.id AND followee_id = ${viewerId}
-  ) AS "followsMe",
+  ${exists(sql`follows WHERE follower_id = person.id AND followee_id = ${viewerId}`)} AS "followsMe",
   ARRAY(
     SELECT name FROM unnest('{${raw(CATEGORIES.join())}}'::text[]) AS name, LATERAL (
       SELECT FROM shots WHERE owner_id = person.id AND category = name AND status = 'published' LIMIT 1

@@ -1,19 +1,11 @@
 import type { Page } from "@tackwall/contract/schemas/common";
 import type { ShotSummary } from "@tackwall/contract/schemas/shot";
-import sql, { type Sql } from "sql-template-tag";
+import sql, { raw, type Sql } from "sql-template-tag";
 import type { Context } from "#server/context";
-import {
-  mapPage,
-  orderBy,
-  type Paging,
-  type Position,
-  pastCursor,
-  readAhead,
-  toPage,
-} from "#server/db/paging";
+import { mapPage, orderBy, type Paging, pastCursor, readAhead, toPage } from "#server/db/paging";
 import { BYLINE_COLUMNS, isShownTo, type ViewerId } from "#server/features/profiles/sql";
 import { type CardRow, presentCard } from "./presenter";
-import { cardColumns, OWNER_AND_MEDIA } from "./sql";
+import { cardColumns, isoTime, OWNER_AND_MEDIA } from "./sql";
 
 export type CardPage = Page<ShotSummary>;
 
@@ -26,7 +18,7 @@ export type ShotList = {
   head?: Sql;
 };
 
-type PlacedCard = CardRow & Position;
+type PlacedCard = CardRow & { rank: number; time: string };
 
 /** Ends a query on `shots`. */
 export const newestFirst = (paging: Paging): Sql =>
@@ -39,18 +31,16 @@ export const findCards = async (
   paging: Paging,
   { entries, head, isRanked }: ShotList,
 ): Promise<PlacedCard[]> => {
-  const order = orderBy({
-    rank: isRanked ? "entry.rank" : undefined,
-    time: "entry.time",
-    id: "entry.id",
-  });
+  const rank = isRanked ? "entry.rank" : undefined;
+  const order = orderBy({ rank, time: "entry.time", id: "entry.id" });
   // LATERAL with a limit makes PostgreSQL look up one card after another and stop at a full page.
   const read = (source: Sql): Promise<PlacedCard[]> =>
     readAhead(
       context,
       paging,
       sql`
-        SELECT * FROM (${source}) AS entry, LATERAL (
+        SELECT ${raw(rank ?? "0")} AS rank, ${isoTime(sql`entry.time`)} AS time, entry.id, card.*
+        FROM (${source}) AS entry, LATERAL (
           SELECT ${cardColumns(viewerId)}, ${BYLINE_COLUMNS} FROM shots AS shot ${OWNER_AND_MEDIA}
           WHERE shot.id = entry.id AND shot.status = 'published' AND ${isShownTo(viewerId)} LIMIT 1
         ) AS card ${order}`,
@@ -61,7 +51,7 @@ export const findCards = async (
 
 export const toCardPage = ({ settings }: Context, paging: Paging, cards: PlacedCard[]): CardPage =>
   mapPage(
-    toPage(paging, cards, (card) => card),
+    toPage(paging, cards, ({ rank, time, id }) => ({ rank, time: new Date(time), id })),
     (card) => presentCard(settings.siteUrl, card),
   );
 

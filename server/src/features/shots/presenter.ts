@@ -15,9 +15,7 @@ import { mediaUrl } from "#server/storage/keys";
 
 export type CardMediaRow = Omit<CardMedia, "thumbUrl"> & { thumbKey: string };
 
-export type CardRow = BylineRow &
-  CardMediaRow &
-  Omit<ShotSummary, "publishedAt" | "owner" | "media"> & { publishedAt: Date };
+export type CardRow = BylineRow & CardMediaRow & Omit<ShotSummary, "owner" | "media">;
 
 type Details = Omit<PublishedShot, "status" | "publishedAt" | "media">;
 
@@ -45,7 +43,7 @@ export const presentCard = (siteUrl: string, row: CardRow): ShotSummary => ({
   title: row.title,
   altText: row.altText,
   category: row.category,
-  publishedAt: row.publishedAt.toISOString(),
+  publishedAt: row.publishedAt,
   likesCount: row.likesCount,
   likedByMe: row.likedByMe,
   isFeatured: row.isFeatured,
@@ -90,7 +88,7 @@ export const presentUnpublishedShot = (siteUrl: string, row: UnpublishedRow): Un
 const presentPublishedShot = (siteUrl: string, row: PublishedRow): PublishedShot => ({
   ...presentDetails(siteUrl, row),
   status: row.status,
-  publishedAt: row.publishedAt.toISOString(),
+  publishedAt: row.publishedAt,
   media: {
     ...presentCardMedia(siteUrl, row),
     url: mediaUrl(siteUrl, row.fullKey),

@@ -3,6 +3,7 @@ import type { Shot, ShotDetails, UnpublishedShot } from "@tackwall/contract/sche
 import { Transaction } from "sequelize";
 import sql, { type Sql } from "sql-template-tag";
 import type { Context } from "#server/context";
+import { exists } from "#server/db/exists";
 import { lockRows } from "#server/db/locks";
 import type { ShotRow } from "#server/db/models/shot";
 import { mapPage, pagingOf, pastCursor, readPage } from "#server/db/paging";
@@ -27,8 +28,8 @@ const selectShots = (viewerId: ViewerId): Sql => sql`
     media.full_key AS "fullKey", media.light_key AS "lightKey",
     ${scoreAt(new Date())} AS "popularityScore",
     EXISTS (
-      SELECT FROM buckets JOIN bucket_items ON bucket_id = buckets.id
-      WHERE buckets.owner_id = ${viewerId} AND shot_id = shot.id
+      SELECT FROM buckets WHERE owner_id = ${viewerId}
+        AND ${exists(sql`bucket_items WHERE shot_id = shot.id AND bucket_id = buckets.id`)}
     ) AS "savedByMe"
   FROM shots AS shot ${OWNER_AND_MEDIA}`;
 
