@@ -6,7 +6,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { Readable } from "node:stream";
 import { buffer } from "node:stream/consumers";
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from "vitest";
 import { mediaCase } from "#test/support/media-case";
 import type { TestMember } from "#test/support/people";
 import {
@@ -147,6 +147,16 @@ for (const [kind, startStore] of Object.entries({ folder: startFolder, S3: start
         ]);
         expect(body.equals(Buffer.from(await response.arrayBuffer()))).toBe(true);
       }
+    });
+
+    test("a viewer who hangs up frees the file", async () => {
+      await storage.write("media/large/full.mp4", Buffer.alloc(20_000_000));
+      const read = vi.spyOn(storage, "read");
+      onTestFinished(() => read.mockRestore());
+      const [response] = await once(get(`${site.url}/media/large/full.mp4`), "response");
+      response.destroy();
+      const stream = await read.mock.results[0].value;
+      await expect.poll(() => stream.destroyed).toBe(true);
     });
 
     test("a deleted shot leaves no files, and their 404 isn't cached", async () => {

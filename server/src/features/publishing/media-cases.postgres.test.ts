@@ -1,13 +1,19 @@
 import { THUMBNAIL, thumbnailAnchor } from "@tackwall/contract/media-rules";
 import sharp from "sharp";
 import { beforeAll, expect, test } from "vitest";
+import { canToneMap } from "#server/media/ffmpeg";
 import { expectQuadrants, inspectServedVideo } from "#test/support/media";
 import { mediaCase } from "#test/support/media-case";
 import type { TestMember } from "#test/support/people";
 import { download, publishFile, submitFile } from "#test/support/publishing";
 import { useTestSite } from "#test/support/site";
 
-const CASES = JSON.parse(mediaCase("cases.json").toString());
+const HDR_OUTCOME = (await canToneMap())
+  ? {}
+  : { expect: "refused", reason: "This ffmpeg has no zscale.", reasonPattern: "can't convert HDR" };
+const CASES = JSON.parse(mediaCase("cases.json").toString()).map((each) =>
+  each.file.startsWith("hlg") ? { ...each, ...HDR_OUTCOME } : each,
+);
 const casesThatAre = (outcome) => CASES.filter((each) => each.expect === outcome);
 
 const site = useTestSite();
