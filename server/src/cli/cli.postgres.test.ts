@@ -1,12 +1,21 @@
 import { once } from "node:events";
+import { rm } from "node:fs/promises";
 import { request } from "node:http";
 import { createInterface } from "node:readline";
 import { execa } from "execa";
-import { expect, onTestFinished, test } from "vitest";
+import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
+import { inRepository } from "#scripts/paths";
+import { bundleServer } from "#scripts/release";
 import { about, addShot } from "#test/support/community";
+import { signUp } from "#test/support/people";
 import { createPostgresDatabase, useTestSite } from "#test/support/site";
 
+const BUNDLE = inRepository(`.cache/tackwall-${process.pid}.js`);
+
 const site = useTestSite();
+
+beforeAll(() => bundleServer(BUNDLE));
+afterAll(() => rm(BUNDLE));
 
 const tackwall = (args, changes) => {
   const { siteUrl, databaseUrl, smtpUrl, authSecret, storage } = site.context.settings;
@@ -22,11 +31,7 @@ const tackwall = (args, changes) => {
     ...changes,
   };
   const options = { env, extendEnv: false, reject: false };
-  const child = execa(
-    process.execPath,
-    ["--import=tsx", "server/src/cli/main.ts", ...args],
-    options,
-  );
+  const child = execa(process.execPath, [BUNDLE, ...args], options);
   onTestFinished(() => void child.kill("SIGKILL"));
   return child;
 };
@@ -75,6 +80,9 @@ test("moderation commands reach a running server at once", async () => {
     `Suspended @${designer.username}.`,
   );
   expect((await designer.request("listFeed")).status).toBe(401);
+
+  await Promise.all([tackwall(["restore", designer.email]), tackwall(["take-down", shot.id])]);
+  expect(await site.visitor.call("getUser", about(designer))).toMatchObject({ shotsCount: 0 });
 });
 
 test("SIGTERM lets a running request finish, and then the process ends", async () => {
@@ -100,4 +108,19 @@ test("SIGTERM lets a running request finish, and then the process ends", async (
     exitCode: 0,
     stdout: expect.stringContaining('"status":204'),
   });
+});
+
+test("a worker runs the jobs that a server leaves", async () => {
+  const env = { DATABASE_URL: await createPostgresDatabase() };
+  const [server, worker] = [tackwall(["serve", "--no-jobs"], env), tackwall(["worker"], env)];
+  const { port } = await watchLog(server)("is ready");
+  const remote = { url: `http://127.0.0.1:${port}`, mailbox: site.mailbox };
+  const [client, designer] = [await signUp(remote), await signUp(remote)];
+  await client.call("sendEnquiry", about(designer, { body: { workType: "other", message: "Hi" } }));
+
+  expect(await site.mailbox.waitFor(designer.email, /enquiry/)).toMatchObject({
+    replyTo: client.email,
+  });
+  worker.kill("SIGTERM");
+  expect(await worker).toMatchObject({ exitCode: 0 });
 });

@@ -2,7 +2,7 @@ import { API } from "@tackwall/contract/api";
 import { DEFAULT_LIMITS } from "@tackwall/contract/limits";
 import { FEEDS } from "@tackwall/contract/vocabulary";
 import fc from "fast-check";
-import { beforeAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { z } from "zod";
 import { limitVariable } from "#server/settings";
 import { sampleRequests } from "#test/support/sample-requests";
@@ -95,78 +95,82 @@ const expectNoFailure = ({ status, error }) => {
   expect(error?.message ?? "").not.toMatch(/undefined|expected|\[object/i);
 };
 
-describe.each(Object.entries(API).filter(([, endpoint]) => fieldsOf(endpoint).length > 0))(
-  "%s",
-  (name, endpoint) => {
-    let send;
+/** Gives a function that sends a well-formed request with one change. */
+const senderFor = async (name) => {
+  const owner = await site.member();
+  // Most requests about a member are refused early when they are about oneself.
+  const caller = API[name].path.startsWith("/users/:id") ? await site.member() : owner;
+  const sample = sampleRequests(site, owner)[name];
+  const isUsedUp =
+    API[name].method === "delete" ||
+    ["verifyEmailCode", "createShot", "setAvatar", "retryShot"].includes(name);
+  let input = await sample();
+  return async (change) => {
+    const outcome = await caller.request(name, change(input));
+    if (isUsedUp && !outcome.error) input = await sample();
+    return outcome;
+  };
+};
 
-    beforeAll(async () => {
-      const owner = await site.member();
-      // Most requests about a member are refused early when they are about oneself.
-      const caller = endpoint.path.startsWith("/users/:id") ? await site.member() : owner;
-      const sample = sampleRequests(site, owner)[name];
-      let input = await sample();
-      send = async (change) => {
-        const outcome = await caller.request(name, change(input));
-        if (!outcome.error) input = await sample();
-        return outcome;
-      };
-    });
+const WITH_INPUT = Object.entries(API).filter(([, endpoint]) => fieldsOf(endpoint).length > 0);
 
-    test("no value in any field is a 5xx", async () => {
-      const fields = fieldsOf(endpoint);
-      const examples = fields.flatMap((path) => ALWAYS.map((value) => [path, value]));
+describe.each(WITH_INPUT)("%s", (name, endpoint) => {
+  test("no value in any field is a 5xx", async () => {
+    const send = await senderFor(name);
+    const fields = fieldsOf(endpoint);
+    const examples = fields.flatMap((path) => ALWAYS.map((value) => [path, value]));
+    await fc.assert(
+      fc.asyncProperty(fc.constantFrom(...fields), anyValue, async (path, value) => {
+        const sent = path[0] === "body" ? value : asUrlText(value);
+        // These would make it another endpoint's path.
+        fc.pre(path[0] !== "params" || !["", ".", ".."].includes(sent));
+        expectNoFailure(await send((input) => withValue(input, path, sent)));
+      }),
+      {
+        examples,
+        numRuns: examples.length + fields.length * Number(process.env.RUNS_PER_FIELD ?? 8),
+      },
+    );
+  });
+
+  if (endpoint.query?.shape.cursor) {
+    test("a broken cursor is a 422, and a made-up one no 5xx", async () => {
+      const send = await senderFor(name);
+      const withCursor = (feed, cursor) =>
+        send((input) => ({ ...input, query: { ...input.query, feed, cursor } }));
+      expect((await withCursor("recent", "not a cursor")).error.fields).toHaveProperty("cursor");
+      const cursors = fc.stringMatching(/^\d{1,5}\.[0-9a-z]{1,10}(\.[0-9a-z]{1,20})?$/);
       await fc.assert(
-        fc.asyncProperty(fc.constantFrom(...fields), anyValue, async (path, value) => {
-          const sent = path[0] === "body" ? value : asUrlText(value);
-          // These would make it another endpoint's path.
-          fc.pre(path[0] !== "params" || !["", ".", ".."].includes(sent));
-          expectNoFailure(await send((input) => withValue(input, path, sent)));
-        }),
-        {
-          examples,
-          numRuns: examples.length + fields.length * Number(process.env.RUNS_PER_FIELD ?? 8),
-        },
+        fc.asyncProperty(fc.constantFrom(...FEEDS), cursors, async (...args) =>
+          expectNoFailure(await withCursor(...args)),
+        ),
+        { numRuns: 15, examples: FEEDS.map((feed) => [feed, "9999.zzzzzzzzz.z"]) },
       );
     });
+  }
 
-    if (endpoint.query?.shape.cursor) {
-      test("a broken cursor is a 422, and a made-up one no 5xx", async () => {
-        const withCursor = (feed, cursor) =>
-          send((input) => ({ ...input, query: { ...input.query, feed, cursor } }));
-        expect((await withCursor("recent", "not a cursor")).error.fields).toHaveProperty("cursor");
-        const cursors = fc.stringMatching(/^\d{1,5}\.[0-9a-z]{1,10}(\.[0-9a-z]{1,20})?$/);
-        await fc.assert(
-          fc.asyncProperty(fc.constantFrom(...FEEDS), cursors, async (...args) =>
-            expectNoFailure(await withCursor(...args)),
-          ),
-          { numRuns: 15, examples: FEEDS.map((feed) => [feed, "9999.zzzzzzzzz.z"]) },
-        );
-      });
-    }
-
-    if (endpoint.body) {
-      test("a body that can't be read is refused with the reason", async () => {
-        const answerTo = async (rawBody, headers) => {
-          const { status, error } = await send((input) => ({ ...input, rawBody, headers }));
-          return `${status} ${error?.message}`;
-        };
-        expect(await answerTo('{"a":')).toBe("400 The body isn't valid JSON");
-        expect(await answerTo(new Uint8Array([0, 255, 254]))).toBe("400 The body isn't valid JSON");
-        expect(await answerTo("[".repeat(20_000) + "]".repeat(20_000))).toBe(
-          "422 The body must be a JSON object",
-        );
-        expect(await answerTo("null")).toBe("422 The body must be a JSON object");
-        expect(await answerTo(`"${"a".repeat(65_535)}"`)).toBe(
-          "413 This request is too large: the limit is 64 kB",
-        );
-        expect(await answerTo("{}", { "content-encoding": "gzip" })).toMatch(
-          /^400 This request can't be read/,
-        );
-        expect(await answerTo("bio=x", { "content-type": "text/plain" })).toMatch(
-          /^400 .*application\/json/,
-        );
-      });
-    }
-  },
-);
+  if (endpoint.body) {
+    test("a body that can't be read is refused with the reason", async () => {
+      const send = await senderFor(name);
+      const answerTo = async (rawBody, headers) => {
+        const { status, error } = await send((input) => ({ ...input, rawBody, headers }));
+        return `${status} ${error?.message}`;
+      };
+      expect(await answerTo('{"a":')).toBe("400 The body isn't valid JSON");
+      expect(await answerTo(new Uint8Array([0, 255, 254]))).toBe("400 The body isn't valid JSON");
+      expect(await answerTo("[".repeat(20_000) + "]".repeat(20_000))).toBe(
+        "422 The body must be a JSON object",
+      );
+      expect(await answerTo("null")).toBe("422 The body must be a JSON object");
+      expect(await answerTo(`"${"a".repeat(65_535)}"`)).toBe(
+        "413 This request is too large: the limit is 64 kB",
+      );
+      expect(await answerTo("{}", { "content-encoding": "gzip" })).toMatch(
+        /^400 This request can't be read/,
+      );
+      expect(await answerTo("bio=x", { "content-type": "text/plain" })).toMatch(
+        /^400 .*application\/json/,
+      );
+    });
+  }
+});

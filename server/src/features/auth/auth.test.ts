@@ -51,6 +51,14 @@ describe("codes", () => {
     );
   });
 
+  test("an address full of SQL's own signs stays text", async () => {
+    const proof = await mailedCode("$1'--$$?%_$a@studio.example");
+    await verify({ ...proof, code: anotherThan(proof.code) });
+    expect(await site.context.models.SignInCode.findByPk(proof.email)).toMatchObject({ tries: 1 });
+    expect((await verify(proof)).body.user.email).toBe(proof.email);
+    expect((await verify(proof)).status).toBe(422);
+  });
+
   test("the database holds no code", async () => {
     const { email, code } = await mailedCode();
     expect((await site.context.models.SignInCode.findByPk(email)).codeHash).not.toContain(code);
