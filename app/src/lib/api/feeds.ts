@@ -1,13 +1,22 @@
 import type { Category, Feed, TimeWindow } from "@tackwall/contract/vocabulary";
+import type { CacheKey } from "./cache/query-client";
 import { type Paged, usePaged } from "./cache/usePaged";
 import * as api from "./generated/sdk.gen";
 import type { Designer, ShotSummary } from "./generated/types.gen";
 
 export type FeedFilters = { category?: Category; window?: Exclude<TimeWindow, "all"> };
 
+// Null, since a key with undefined in it wouldn't match its own stored copy.
+export const feedKey = (feed: Feed, { category, window }: FeedFilters): CacheKey => [
+  "feed",
+  feed,
+  category ?? null,
+  window ?? null,
+];
+
 export const useFeed = (feed: Feed, { category, window }: FeedFilters): Paged<ShotSummary> =>
   usePaged(
-    ["feed", feed, category, window],
+    feedKey(feed, { category, window }),
     ({ signal, query }) => api.listFeed({ signal, query: { ...query, feed, category, window } }),
     // Kept for reading offline.
     { gcTime: Number.POSITIVE_INFINITY },

@@ -15,12 +15,7 @@ import { SIZE, SPACE } from "@/theme/tokens";
 
 export type PagedListProps<Item> = Pick<
   FlashListProps<Item>,
-  | "renderItem"
-  | "numColumns"
-  | "onScroll"
-  | "onViewableItemsChanged"
-  | "onContentSizeChange"
-  | "getItemType"
+  "renderItem" | "numColumns" | "onScroll" | "onContentSizeChange"
 > & {
   list: Paged<Item>;
   /** The side margin of the items. The header and the empty state span the whole width. */

@@ -1,4 +1,5 @@
 import type { PageData } from "@tackwall/contract/first-paint";
+import { feedKey } from "@/lib/api/feeds";
 import { currentAccount } from "@/lib/auth/session";
 import { type CacheKey, queryClient, reload } from "./query-client";
 
@@ -7,7 +8,7 @@ const asList = (page: unknown): unknown => ({ pages: [page], pageParams: [undefi
 const entriesOf = (data: PageData): [CacheKey, unknown][] => {
   switch (data.page) {
     case "home":
-      return [[["feed", data.feed, data.category, data.window], asList(data.shots)]];
+      return [[feedKey(data.feed, data), asList(data.shots)]];
     case "profile":
       return [
         [["profile", data.user.username], data.user],

@@ -11,13 +11,12 @@ import { Notice } from "@/shared/ui/notice/Notice";
 export const ActivityScreen = (): ReactNode => {
   const activity = useActivity();
   const { items = [] } = activity;
-  const onViewableItemsChanged = useReading(activity);
+  useReading(activity.items);
   return (
     <ListScreen
       title={t("common.activity")}
       exit="none"
       list={activity}
-      onViewableItemsChanged={onViewableItemsChanged}
       renderItem={({ item, index }) => {
         const previous = items[index - 1];
         const day = formatDay(item.createdAt);

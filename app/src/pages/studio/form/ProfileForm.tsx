@@ -1,7 +1,7 @@
 import { FIELDS } from "@tackwall/contract/fields";
 import { formatLink } from "@tackwall/contract/format";
 import { type ReactNode, useState } from "react";
-import { useController, useForm, useFormState } from "react-hook-form";
+import { useController, useForm, useWatch } from "react-hook-form";
 import { saveProfile } from "@/lib/api/account";
 import type { Me } from "@/lib/api/generated/types.gen";
 import { t } from "@/lib/i18n/translate";
@@ -25,7 +25,10 @@ export const ProfileForm = ({ me }: { me: Me }): ReactNode => {
     values: profileValues(me),
     resetOptions: { keepDirtyValues: true },
   });
-  const { dirtyFields } = useFormState({ control });
+  const hasChanges = useWatch({
+    control,
+    compute: (typed) => Object.keys(changesTo(me, typed)).length > 0,
+  });
   const { field: enquiries } = useController({ control, name: "acceptsEnquiries" });
   const [preview, setPreview] = useState<ProfileValues>();
   const [isSaved, setIsSaved] = useState(false);
@@ -110,7 +113,7 @@ export const ProfileForm = ({ me }: { me: Me }): ReactNode => {
         autoCorrect={false}
       />
       {preview && <ProfilePreview me={me} values={preview} onClose={() => setPreview(undefined)} />}
-      <LeaveGuard hasChanges={Object.keys(dirtyFields).length > 0} isSaved={isSaved} />
+      <LeaveGuard hasChanges={hasChanges} isSaved={isSaved} />
     </ColumnScreen>
   );
 };

@@ -56,7 +56,11 @@ export const ShotCard = memo(({ shot, portfolio, onRemove }: Props): ReactNode =
           {burstOn === id && <HeartBurst onDone={() => setBurstOn(undefined)} />}
         </Thumbnail>
         <Row
-          style={[styles.caption, { paddingRight: SPACE.xl + likes.length * SPACE.sm * fontScale }]}
+          style={[
+            styles.caption,
+            onRemove && styles.afterRemove,
+            { paddingRight: SPACE.xl + likes.length * SPACE.sm * fontScale },
+          ]}
         >
           {portfolio ? (
             shot.isFeatured && <Icon name="pin" size="xs" color="accentText" />
@@ -72,7 +76,7 @@ export const ShotCard = memo(({ shot, portfolio, onRemove }: Props): ReactNode =
         {...selectedProps(isLiked)}
         aria-label={t("shot.likeNamed", { count, title })}
         onPress={() => chooseLike(id, !isLiked)}
-        style={[styles.caption, styles.like]}
+        style={[styles.caption, styles.corner, styles.like]}
       >
         <Icon name="heart" size="xs" color={likeColor} isFilled={isLiked} />
         <Text variant="mono" color={likeColor}>
@@ -83,9 +87,9 @@ export const ShotCard = memo(({ shot, portfolio, onRemove }: Props): ReactNode =
         <Touchable
           aria-label={t("common.removeItem", { item: title })}
           onPress={() => onRemove(shot)}
-          style={styles.remove}
+          style={[styles.caption, styles.corner]}
         >
-          <Mark icon="close" style={styles.removeMark} />
+          <Icon name="close" color="faint" />
         </Touchable>
       )}
     </View>
@@ -100,18 +104,17 @@ const styles = StyleSheet.create({
     paddingBottom: SPACE.sm + SPACE.xxs,
     columnGap: SPACE.xs + SPACE.xxs,
   },
-  like: {
+  corner: {
     position: "absolute",
-    right: 0,
     bottom: 0,
     minWidth: SIZE.touch,
     minHeight: SIZE.touch,
     paddingTop: SIZE.touch - SIZE.caption,
     flexDirection: "row",
     alignItems: "center",
-    justifyContent: "flex-end",
+
     columnGap: SPACE.xs,
   },
-  remove: { position: "absolute", top: 0, right: 0, width: SIZE.touch, height: SIZE.touch },
-  removeMark: { right: 0, paddingVertical: SPACE.xs + SPACE.xxs },
+  like: { right: 0, justifyContent: "flex-end" },
+  afterRemove: { paddingLeft: SPACE.xl },
 });

@@ -8,8 +8,8 @@ import {
   type ViewStyle,
 } from "react-native";
 import { type AppPath, goTo } from "@/lib/navigation/go";
-import { innerLinkProps, outerLinkProps } from "@/lib/navigation/link-props";
 import { OPACITY } from "@/theme/tokens";
+import { buttonProps, innerLinkProps, outerLinkProps } from "./press-props";
 
 /** What a press does: open a screen, open an outside address, or only call `onPress`. */
 export type Target = {
@@ -22,7 +22,7 @@ type Props = Omit<PressableProps, "style" | "onPress"> & Target & { style?: Styl
 
 const targetProps = ({ href, url, onPress }: Target): PressableProps => {
   if (href) return innerLinkProps(href, onPress ?? (() => goTo(href)));
-  return url ? outerLinkProps(url) : { role: "button", onPress };
+  return url ? outerLinkProps(url) : buttonProps(onPress);
 };
 
 export const Touchable = ({ href, url, onPress, style, ...rest }: Props): ReactNode => (

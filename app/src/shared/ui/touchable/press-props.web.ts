@@ -1,10 +1,11 @@
+import type { KeyboardEvent } from "react";
 import type { PressableProps } from "react-native";
-import type { Follow } from "./link-props";
+import type { OnPress } from "./press-props";
 
 type AnchorProps = PressableProps & { href: string; hrefAttrs?: { target: string; rel: string } };
 
 /** A real link: a click with a modifier key is left to the browser, to open a new tab. */
-export const innerLinkProps = (href: string, follow: Follow): AnchorProps => ({
+export const innerLinkProps = (href: string, follow: OnPress): AnchorProps => ({
   href,
   role: "link",
   onPress: (event) => {
@@ -20,3 +21,14 @@ export const outerLinkProps = (href: string): AnchorProps => ({
   role: "link",
   hrefAttrs: { target: "_blank", rel: "noopener nofollow ugc" },
 });
+
+// react-native-web answers Space only on a real button, and not on a switch, checkbox or tab.
+const onKeyDown = (event: KeyboardEvent<HTMLElement>): void => {
+  if (event.key !== " " || event.currentTarget instanceof HTMLButtonElement) return;
+  event.preventDefault();
+  event.currentTarget.click();
+};
+
+export const buttonProps = (
+  onPress?: OnPress,
+): PressableProps & { onKeyDown: typeof onKeyDown } => ({ role: "button", onPress, onKeyDown });

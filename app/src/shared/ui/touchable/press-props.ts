@@ -3,9 +3,9 @@ import type { PressableProps } from "react-native";
 import { t } from "@/lib/i18n/translate";
 import { showToast } from "@/lib/toast";
 
-export type Follow = NonNullable<PressableProps["onPress"]>;
+export type OnPress = NonNullable<PressableProps["onPress"]>;
 
-export const innerLinkProps = (_path: string, follow: Follow): PressableProps => ({
+export const innerLinkProps = (_path: string, follow: OnPress): PressableProps => ({
   role: "link",
   onPress: follow,
 });
@@ -14,3 +14,5 @@ export const outerLinkProps = (url: string): PressableProps => ({
   role: "link",
   onPress: () => openURL(url).catch(() => showToast(t("common.noAppForLink"))),
 });
+
+export const buttonProps = (onPress?: OnPress): PressableProps => ({ role: "button", onPress });
