@@ -72,10 +72,8 @@ const assemble = async (
     open = resolve;
   });
   const front = express().disable("x-powered-by");
-  const listener = await listen(
-    (request, response) => opening.then(() => front(request, response)),
-    { host, port },
-  );
+  front.use((_request, _response, next) => opening.then(() => next()));
+  const listener = await listen(front, { host, port });
   closers.push(() => listener.close(GRACE_MS));
   const url = `http://${host === "0.0.0.0" ? "127.0.0.1" : host}:${listener.port}`;
 

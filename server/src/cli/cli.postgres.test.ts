@@ -10,12 +10,13 @@ import { about, addShot } from "#test/support/community";
 import { signUp } from "#test/support/people";
 import { createPostgresDatabase, useTestSite } from "#test/support/site";
 
-const BUNDLE = inRepository(`.cache/tackwall-${process.pid}.js`);
+const FOLDER = inRepository(`.cache/cli-${process.pid}`);
+const BUNDLE = `${FOLDER}/tackwall.js`;
 
 const site = useTestSite();
 
 beforeAll(() => bundleServer(BUNDLE));
-afterAll(() => rm(BUNDLE));
+afterAll(() => rm(FOLDER, { recursive: true }));
 
 const tackwall = (args, changes) => {
   const { siteUrl, databaseUrl, smtpUrl, authSecret, storage } = site.context.settings;

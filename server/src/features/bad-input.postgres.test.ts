@@ -25,43 +25,11 @@ const ALWAYS = [
   { a: {} },
 ];
 
-const AWKWARD = [
-  ...[
-    "",
-    " ",
-    "'",
-    "\\",
-    "%_",
-    "$1 $& $$",
-    "?",
-    ":a",
-    "a:* & !(b | <->",
-    '{"a"}',
-    "__proto__",
-    "constructor",
-  ],
-  ...[
-    "-1",
-    "1e21",
-    "NaN",
-    "2027-13",
-    "\u202e",
-    `e${"\u0301".repeat(1000)}`,
-    "ﷺ".repeat(60),
-    "漢".repeat(900),
-  ],
-  ...[
-    -1,
-    0,
-    0.5,
-    2 ** 31,
-    1e308,
-    true,
-    [[]],
-    Array(2000).fill("a"),
-    Array.from({ length: 2000 }, (_, n) => `a${n}`),
-  ],
-];
+const SIGNS = ["", " ", "'", "\\", "%_", "$1 $& $$", "?", ":a", "a:* & !(b | <->", '{"a"}'];
+const WORDS = ["__proto__", "constructor", "-1", "1e21", "NaN", "2027-13", "\u202e"];
+const LONG = [`e${"\u0301".repeat(1000)}`, "ﷺ".repeat(60), "漢".repeat(900)];
+const LISTS = [[[]], Array(2000).fill("a"), Array.from({ length: 2000 }, (_, n) => `a${n}`)];
+const AWKWARD = [...SIGNS, ...WORDS, ...LONG, ...LISTS, -1, 0, 0.5, 2 ** 31, 1e308, true];
 
 const anyValue = fc.oneof(
   fc.constantFrom(...AWKWARD),
