@@ -18,7 +18,12 @@ export type JobQueue = {
 
 export const createJobQueue = ({ db, log }: Pick<Parts, "db" | "log">): JobQueue => {
   const boss = new PgBoss({
-    db: { executeSql: async (sql, values) => ({ rows: await db.query(sql, values) }) },
+    // What comes without values may be a script of several statements, which can't be prepared.
+    db: {
+      executeSql: async (sql, values) => ({
+        rows: await (values ? db.prepared(sql, values) : db.query(sql)),
+      }),
+    },
     schedule: false,
     archiveCompletedAfterSeconds: HOUR,
     expireInSeconds: LEASE_SECONDS,

@@ -1,15 +1,4 @@
 import { Readable } from "node:stream";
-import {
-  DeleteObjectCommand,
-  GetObjectCommand,
-  HeadObjectCommand,
-  NoSuchKey,
-  NotFound,
-  PutObjectCommand,
-  paginateListObjectsV2,
-  S3Client,
-} from "@aws-sdk/client-s3";
-import { getSignedUrl } from "@aws-sdk/s3-request-presigner";
 import { type Storage, StorageError, type UploadGrant } from "./storage";
 
 export type S3Options = {
@@ -29,10 +18,22 @@ const fail = (error: unknown): never => {
   throw new StorageError(error);
 };
 
-const failUnlessMissing = (error: unknown): undefined =>
-  error instanceof NoSuchKey || error instanceof NotFound ? undefined : fail(error);
-
 export const createS3Storage = async (options: S3Options): Promise<Storage> => {
+  // The SDK takes over 20 MB, which a site that keeps its files in a folder needn't spend.
+  const {
+    DeleteObjectCommand,
+    GetObjectCommand,
+    HeadObjectCommand,
+    NoSuchKey,
+    NotFound,
+    PutObjectCommand,
+    paginateListObjectsV2,
+    S3Client,
+  } = await import("@aws-sdk/client-s3");
+  const { getSignedUrl } = await import("@aws-sdk/s3-request-presigner");
+  const failUnlessMissing = (error: unknown): undefined =>
+    error instanceof NoSuchKey || error instanceof NotFound ? undefined : fail(error);
+
   const { bucket: Bucket, region, endpoint, accessKeyId, secretAccessKey, isPathStyle } = options;
   const client = new S3Client({
     region,

@@ -34,6 +34,8 @@ CREATE UNIQUE INDEX users_by_email ON users (email) WHERE standing <> 'deleted';
 CREATE INDEX users_hidden ON users (id) WHERE standing <> 'active';
 CREATE INDEX users_by_avatar ON users (avatar_media_id) WHERE avatar_media_id IS NOT NULL;
 CREATE INDEX users_by_words ON users USING gin (search_vector) WITH (fastupdate = off);
+CREATE INDEX designers_by_words ON users USING gin (search_vector) WITH (fastupdate = off)
+  WHERE shots_count > 0;
 
 CREATE TABLE follows (
   follower_id text COLLATE "C" REFERENCES users ON DELETE CASCADE,

@@ -49,7 +49,7 @@ export const createAuthenticator = ({ db, settings }: Context): Authenticate => 
   return async (authorization, access, isWrite) => {
     if (access === "open" || (access === "visitor" && !authorization)) return undefined;
     if (!authorization) throw unauthorized();
-    await db.catchUp();
+    if (!isWrite) await db.catchUp();
     const last = checks.get(authorization);
     const { claims, username } =
       last && !isWrite && isCurrent(last) ? last : await check(authorization, last?.claims);

@@ -56,11 +56,16 @@ const findDesigners = async (
   { inNames, anywhere }: SearchQuery,
   typed: string,
 ): Promise<Designer[]> => {
+  const isNamed = sql`username = ${FIELDS.username.tidy(typed)}`;
+  const isMatch = sql`search_vector @@ ${anywhere}::tsquery`;
+  // Most members never publish, and two letters match thousands of them, so only some are ranked.
   const rows = await db.prepared<DesignerRow>(sql`
-    SELECT ${designerColumns(viewerId)} FROM users AS person
-    WHERE search_vector @@ ${anywhere}::tsquery AND ${isShownTo(viewerId)}
-    ORDER BY username = ${FIELDS.username.tidy(typed)} DESC, search_vector @@ ${inNames}::tsquery DESC,
-      followers_count DESC, id
+    SELECT ${designerColumns(viewerId)} FROM (
+      SELECT * FROM users WHERE ${isNamed}
+      UNION ALL SELECT * FROM users WHERE ${isMatch} AND NOT ${isNamed} AND shots_count > 0
+      UNION ALL (SELECT * FROM users WHERE ${isMatch} AND NOT ${isNamed} AND shots_count = 0 LIMIT 200)
+    ) AS person WHERE ${isShownTo(viewerId)}
+    ORDER BY ${isNamed} DESC, search_vector @@ ${inNames}::tsquery DESC, followers_count DESC, id
     LIMIT 12`);
   return rows.map((row) => presentDesigner(settings.siteUrl, row));
 };
