@@ -27,6 +27,7 @@ export const followUser = (
       ${insertEvent({ type: "follow", actorId: followerId }, sql`SELECT followee_id FROM followed`)}`);
   });
 
+/** Takes pairs: the first follower with the first followee, and so on. */
 const removeFollows = async (
   { db }: Context,
   followerIds: string[],
@@ -34,8 +35,8 @@ const removeFollows = async (
 ): Promise<void> => {
   await db.prepared(sql`
     WITH ended AS (
-      DELETE FROM follows WHERE follower_id = ANY (${followerIds}) AND followee_id = ANY (${followeeIds})
-      RETURNING follower_id, followee_id
+      DELETE FROM follows USING unnest(${followerIds}::text[], ${followeeIds}::text[]) AS pair (follower, followee)
+      WHERE follower_id = follower AND followee_id = followee RETURNING follower_id, followee_id
     )
     DELETE FROM activity_events USING ended
     WHERE actor_id = follower_id AND recipient_id = followee_id AND type = 'follow'`);
@@ -59,8 +60,8 @@ export const endFollows = async (
   otherIds: string[],
 ): Promise<void> => {
   await lockRows(context, "users", [userId, ...otherIds]);
-  await removeFollows(context, [userId], otherIds);
-  await removeFollows(context, otherIds, [userId]);
+  const ownIds = otherIds.map(() => userId);
+  await removeFollows(context, [...ownIds, ...otherIds], [...otherIds, ...ownIds]);
 };
 
 export const listFollows = async (
