@@ -39,7 +39,8 @@ CREATE TABLE relays (
 );
 
 -- In the shape that rate-limiter-flexible asks for.
-CREATE TABLE rate_limits (
+-- Unlogged, so that counting a write costs no flush to disk. A crash only starts the counts afresh.
+CREATE UNLOGGED TABLE rate_limits (
   key varchar(255) PRIMARY KEY,
   points integer NOT NULL DEFAULT 0,
   expire bigint

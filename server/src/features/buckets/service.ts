@@ -91,23 +91,22 @@ export const deleteBucket = async (
 
 export const addToBucket = (context: Context, ownerId: string, item: Item): Promise<void> =>
   context.db.transaction(async () => {
-    const { db, models } = context;
+    const { db } = context;
     await takeTurns(context, "bucket", item.bucketId);
     const [target] = await db.prepared<Target>(lockTarget(ownerId, item.shotId));
     const bucket = await lockOwnBucket(context, ownerId, item.bucketId);
     const shot = requireOpen(target);
-    if (await models.BucketItem.count({ where: item })) return;
-    if (bucket.shotsCount >= LIMITS.shotsPerBucket) {
+    const event = { ...item, type: "bucket_add", actorId: ownerId } as const;
+    const [added] = await db.prepared(sql`
+      WITH added AS (
+        INSERT INTO bucket_items (bucket_id, shot_id, added_at) VALUES (${bucket.id}, ${shot.id}, ${new Date()})
+        ON CONFLICT DO NOTHING RETURNING added_at
+      ),
+      event AS (${insertEvent(event, sql`SELECT ${shot.ownerId}::text FROM added`)})
+      UPDATE buckets SET updated_at = added_at FROM added WHERE id = ${bucket.id} RETURNING id`);
+    if (added && bucket.shotsCount >= LIMITS.shotsPerBucket) {
       throw new ApiError("limit_reached", `A bucket holds at most ${LIMITS.shotsPerBucket} shots`);
     }
-    const { addedAt } = await models.BucketItem.create(item);
-    await bucket.update({ updatedAt: addedAt });
-    await db.prepared(
-      insertEvent(
-        { ...item, type: "bucket_add", actorId: ownerId },
-        sql`SELECT ${shot.ownerId}::text`,
-      ),
-    );
   });
 
 export const removeFromBucket = (context: Context, ownerId: string, item: Item): Promise<void> =>

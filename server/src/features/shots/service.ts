@@ -92,25 +92,26 @@ export const updateShot = (
 /** Deletes shots, whoever owns them: from every list, bucket and inbox, and then their files. */
 export const removeShots = (context: Context, shotIds: string[]): Promise<void> =>
   context.db.transaction(async () => {
-    const { Shot, Like, BucketItem, ActivityEvent } = context.models;
-    const ofTheseShots = { where: { shotId: shotIds } };
+    const { db } = context;
+    const ofTheseShots = sql`WHERE shot_id = ANY (${shotIds})`;
     await lockRows(context, "shots", shotIds);
-    const items = await BucketItem.findAll({ ...ofTheseShots, raw: true });
+    const buckets = await db.prepared<{ id: string }>(
+      sql`SELECT bucket_id AS id FROM bucket_items ${ofTheseShots}`,
+    );
     await lockRows(
       context,
       "buckets",
-      items.map((item) => item.bucketId),
+      buckets.map(({ id }) => id),
     );
-    await BucketItem.destroy(ofTheseShots);
-    await Like.destroy(ofTheseShots);
-    await ActivityEvent.destroy(ofTheseShots);
-    const [, shots] = await Shot.update(
-      { status: "deleted", prominence: 0 },
-      { where: { id: shotIds }, returning: true },
-    );
+    const media = await db.prepared<{ id: string }>(sql`
+      WITH unsaved AS (DELETE FROM bucket_items ${ofTheseShots}),
+      unliked AS (DELETE FROM likes ${ofTheseShots}),
+      events AS (DELETE FROM activity_events ${ofTheseShots})
+      UPDATE shots SET status = 'deleted', prominence = 0
+      WHERE id = ANY (${shotIds}) RETURNING media_id AS id`);
     await removeMedia(
       context,
-      shots.map((shot) => shot.mediaId),
+      media.map(({ id }) => id),
     );
   });
 
