@@ -15,37 +15,45 @@ export const readPageData = (): PageData | undefined => {
 
 const nextFrame = (): Promise<number> => new Promise(requestAnimationFrame);
 
-const loadedPicturesIn = (layer: Element): HTMLImageElement[] =>
-  [...layer.querySelectorAll("img")].filter(
-    ({ complete, naturalWidth }) => complete && naturalWidth,
-  );
-
 const isInView = (element: Element): boolean => {
   const { top, bottom } = element.getBoundingClientRect();
   return bottom > 0 && top < window.innerHeight;
 };
 
 /** Screens that lie under the current one are hidden. */
-const isShown = (element: Element): boolean =>
-  getComputedStyle(element).visibility === "visible" && isInView(element);
+const isShown = (element: Element): boolean => getComputedStyle(element).visibility === "visible";
 
-const hasCaughtUp = (app: Element, paint: Element): boolean => {
-  const sources = loadedPicturesIn(app).map(({ src }) => src);
+const isLoaded = (picture: Element | null): boolean =>
+  picture instanceof HTMLImageElement && picture.complete && picture.naturalWidth > 0;
+
+const hasSamePictures = (app: Element, paint: Element): boolean => {
+  const twins = [...app.querySelectorAll("img")];
   return (
-    app.querySelector("main") !== null &&
-    ![...app.querySelectorAll("[role=progressbar]")].some(isShown) &&
-    loadedPicturesIn(paint).every((picture) => !isInView(picture) || sources.includes(picture.src))
+    [...paint.querySelectorAll("img")]
+      // A thumbnail no longer counts once the whole picture covers it.
+      .filter((picture) => !isLoaded(picture.nextElementSibling))
+      .filter((picture) => isInView(picture.parentElement ?? picture))
+      .every((picture) =>
+        twins.some((twin) => twin.src === picture.src && (isLoaded(twin) || !isLoaded(picture))),
+      )
   );
 };
 
-const followScroll = (app: Element, paint: Element): void => {
+const isLoading = (app: Element): boolean =>
+  app.querySelector("main") === null ||
+  [...app.querySelectorAll("[role=progressbar]")].some((bar) => isShown(bar) && isInView(bar));
+
+/** Scrolls the app's list to where the first paint is, and says whether it was there already. */
+const followScroll = (app: Element, paint: Element): boolean => {
   const top = paint.querySelector("[data-scrolls]")?.scrollTop;
-  if (!top) return;
-  const lists = [...app.querySelectorAll("div")].filter(
-    (element) => getComputedStyle(element).overflowY === "auto" && isShown(element),
-  );
-  const list = lists.at(-1);
-  if (list) list.scrollTop = top;
+  if (!top) return true;
+  const list = [...app.querySelectorAll("div")]
+    .filter((element) => getComputedStyle(element).overflowY === "auto" && isShown(element))
+    .at(-1);
+  if (!list) return false;
+  const wasThere = Math.abs(list.scrollTop - top) <= 1;
+  list.scrollTop = top;
+  return wasThere;
 };
 
 const nameOf = (control: Element): string | undefined =>
@@ -64,8 +72,9 @@ export const takeOverFirstPaint = async (): Promise<void> => {
 
   app.inert = true;
   const deadline = (await nextFrame()) + PATIENCE_MS;
-  do followScroll(app, paint);
-  while (!hasCaughtUp(app, paint) && (await nextFrame()) < deadline);
+  while (!followScroll(app, paint) || isLoading(app) || !hasSamePictures(app, paint)) {
+    if ((await nextFrame()) > deadline) break;
+  }
 
   const focused = paint.querySelector(":focus");
   paint.remove();

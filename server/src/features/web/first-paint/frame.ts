@@ -9,7 +9,7 @@ const TOP_NAV = html`
   <a class="row" href="/">${WORDMARK}</a>
   <a class="row" href="/">${common.home}</a>
   <a class="row soft" href="/search">${common.search}</a>
-  <a class="row button main" href="/upload">${icon("plus")}${common.upload}</a>
+  <a class="row button" href="/upload">${icon("plus")}${common.upload}</a>
 </nav>`;
 
 // A link from outside always opens in the Home tab.

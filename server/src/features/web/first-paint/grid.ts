@@ -27,7 +27,7 @@ const card = (shot: ShotSummary, isEager: boolean, portfolio?: Portfolio): Html 
 <article>
   <a href="${shotPath(shot)}${portfolio && `?in=${portfolio}`}" aria-label="${name.filter(Boolean).join(", ")}">
     <span class="thumbnail" style="background: ${groundOf(media)}">
-      <img src="${media.thumbUrl}" alt="${altText || title}" ${isEager ? html`fetchpriority="high"` : html`loading="lazy"`}>
+      <img src="${media.thumbUrl}" alt="${altText}" ${isEager ? html`fetchpriority="high"` : html`loading="lazy"`}>
     </span>
     <span class="row legend" style="padding-right: ${SPACE.xl + likes.length * SPACE.sm}px">
       ${portfolio ? pin : avatar(owner)}<span class="caption line" dir="auto">${title}</span>

@@ -25,7 +25,7 @@ const { profile: words } = WORDING;
 const TOOLS = [iconButton("share", words.share), iconButton("more", WORDING.common.more)];
 
 const figure = (noun: "shots" | "followers" | "following", count: number): Html =>
-  html`<span><span class="text">${formatCount(count)}</span> ${WORDING.count[`${noun}_${pluralOf(count)}`]}</span>`;
+  html`<span><span class="text">${formatCount(count)} </span>${WORDING.count[`${noun}_${pluralOf(count)}`]}</span>`;
 
 const buttons = ({ acceptsEnquiries, availableForHire, displayName }: User): Html[] => {
   const isForHire = acceptsEnquiries && availableForHire;

@@ -20,7 +20,7 @@ const { xxs, xs, sm, md, lg, xl, xxl, huge } = SPACE;
 const OVERHANG = (SIZE.touch - ICON_SIZE.md) / 2;
 const SIDEBAR = SIZE.sidebar + lg + xxl;
 const STAGE_HEIGHT = `${SHOT_LAYOUT.shareOfWindow * 100}dvh`;
-const PICTURES_IN_VIEW = 8;
+const PICTURES_IN_VIEW = { home: 6, profile: 4 };
 
 const FRAME = `
 #${FIRST_PAINT_ID} { --gutter: ${lg}px; position: fixed; inset: 0; z-index: 1; display: flex; flex-direction: column; background: var(--page); }
@@ -76,12 +76,14 @@ const columnRules = (selector: string, from: number, margins: number): string =>
     )
     .join("\n");
 
+// The app's list gives each row a whole number of pixels.
 const GRID = `
-.grid { display: grid; grid-template-columns: repeat(var(--columns), 1fr); column-gap: ${CARD_GAP.narrow}px; padding: 0 var(--gutter) ${lg}px; }
+.grid { --gap: ${CARD_GAP.narrow}px; container-type: inline-size; display: grid; grid-template-columns: repeat(var(--columns), 1fr); column-gap: var(--gap); padding: 0 var(--gutter) ${lg}px; }
 ${columnRules(".grid", 0, 2 * lg)}
 ${columnRules(".grid", WIDE_FROM, 2 * xxl)}
 ${columnRules(".profile .grid", WIDE_FROM, 2 * xxl + SIDEBAR)}
 .grid article, .grid a { --avatar: ${AVATAR_SIZE.xs}px; display: block; position: relative; }
+.grid article { height: round(((100cqw + var(--gap)) / var(--columns) - var(--gap)) * ${1 / THUMBNAIL_RATIO} + ${SIZE.caption}px, 1px); }
 .thumbnail { display: block; position: relative; overflow: hidden; aspect-ratio: ${THUMBNAIL_RATIO}; border-radius: ${RADIUS.box}px; }
 .thumbnail::after { content: ""; position: absolute; inset: 0; opacity: 0.1; border: ${BORDER.rule}px solid var(--text); border-radius: inherit; }
 .legend { min-height: ${SIZE.caption}px; padding-bottom: ${sm + xxs}px; column-gap: ${xs + xxs}px; }
@@ -91,7 +93,8 @@ ${columnRules(".profile .grid", WIDE_FROM, 2 * xxl + SIDEBAR)}
 // Browsers fetch lazy pictures screens ahead, which on a slow phone would hold up the app's script.
 const HELD_PICTURES = `
 @media (scripting: enabled) and (max-width: ${SIZE.dialog}px) {
-  .grid article:nth-child(n + ${PICTURES_IN_VIEW + 1}) img { display: none; }
+  .home article:nth-child(${PICTURES_IN_VIEW.home}) ~ * img,
+  .profile article:nth-child(${PICTURES_IN_VIEW.profile}) ~ * img { display: none; }
 }`;
 
 const SCREENS = `
@@ -120,7 +123,7 @@ const SCREENS = `
 const WIDE = `
 #${FIRST_PAINT_ID} { --gutter: max(${xxl}px, (100vw - ${SIZE.page}px) / 2); }
 .narrow { display: none; }
-.grid { column-gap: ${CARD_GAP.wide}px; }
+.grid { --gap: ${CARD_GAP.wide}px; }
 .home .bar { position: absolute; opacity: 0; }
 .segments { max-width: ${SIZE.dialog}px; margin-top: ${xl}px; }
 .profile [data-scrolls] { display: flex; align-items: start; padding: 0 calc(var(--gutter) - ${xxl}px) 0 var(--gutter); }

@@ -1,4 +1,5 @@
 import type { Feed } from "@tackwall/contract/vocabulary";
+import { useIsFocused } from "expo-router";
 import { type ReactNode, useState } from "react";
 import type { FeedFilters } from "@/lib/api/feeds";
 import { FeedGrid } from "@/pages/feed/components/feed-grid/FeedGrid";
@@ -12,12 +13,14 @@ export const FeedPane = ({
   window,
 }: FeedFilters & { feed: Feed; isShown: boolean }): ReactNode => {
   const [filters, setFilters] = useState<FeedFilters>();
+  // Home also lies under a link from outside, where loading it would slow that link down.
+  const isSeen = useIsFocused() && isShown;
   const wanted = {
     category: feed === "following" ? undefined : category,
     window: feed === "popular" ? window : undefined,
   };
   if (
-    isShown &&
+    isSeen &&
     (!filters || filters.category !== wanted.category || filters.window !== wanted.window)
   )
     setFilters(wanted);
