@@ -1,8 +1,8 @@
 import { usePreventRemove } from "expo-router/react-navigation";
 import { type ReactNode, useEffect, useState } from "react";
 import { t } from "@/lib/i18n/translate";
+import { useBrowserExit } from "@/lib/navigation/browser-exit";
 import { goBack } from "@/lib/navigation/go";
-import { useBrowserExit } from "@/lib/navigation/useBrowserExit";
 import { useAction } from "@/shared/hooks/useAction";
 import { ConfirmSheet } from "@/shared/ui/sheet/ConfirmSheet";
 

@@ -1,2 +1,0 @@
-/** Only a browser has ways out of a screen that the navigator isn't asked about. */
-export const useBrowserExit = (_isHeld: boolean, _onBack: () => void): void => {};
