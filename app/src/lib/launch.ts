@@ -4,6 +4,8 @@ import { restoreCache } from "@/lib/api/cache/stored-cache";
 import { connectApi } from "@/lib/api/http";
 import { startCrashReports } from "@/lib/device/crash-reports";
 import { watchNetwork } from "@/lib/device/network";
+import { forgetEnquiriesOnSignOut } from "@/lib/drafts/enquiry-draft";
+import { watchBrowserBack } from "@/lib/navigation/browser-exit";
 import { readPageData } from "@/lib/navigation/first-paint";
 import { pushGateway } from "@/lib/push/installed-gateway";
 import { loadDeviceStores } from "@/lib/storage/device-store";
@@ -16,6 +18,8 @@ export const launch = async (): Promise<void> => {
   watchNetwork();
   startCrashReports();
   connectApi();
+  watchBrowserBack();
+  forgetEnquiriesOnSignOut();
   pushGateway?.onReceive(({ message }) => {
     showToast(message);
     void reloadActivity();

@@ -8,12 +8,12 @@ import type { Designer, User } from "./generated/types.gen";
 
 export type Relation = "followers" | "following";
 
-export const useRelatives = (id: string, relation: Relation): Paged<Designer> =>
+export const useRelatives = (relation: Relation, id = ""): Paged<Designer> =>
   usePaged(
     [relation, id],
     (page) =>
       (relation === "followers" ? api.listFollowers : api.listFollowing)({ ...page, path: { id } }),
-    { staleTime: 0 },
+    { staleTime: 0, enabled: id !== "" },
   );
 
 const followKey = (id: string): string => `follow:${id}`;

@@ -6,12 +6,16 @@ import { recount, useWish, wish } from "./cache/wishes";
 import * as api from "./generated/sdk.gen";
 import type { CreateShotData, Shot, ShotSummary } from "./generated/types.gen";
 
+export const PROCESSING_POLL_MS = 2000;
+
 export type ShotDetails = Required<Omit<CreateShotData["body"], "mediaId">>;
 
 /** `summary` is there at once when any list already holds the shot. */
 export const useShot = (id: string): Remote<Shot> & { summary: ShotSummary | undefined } => {
   const shot = useRemote(["shot", id], (signal) => api.getShot({ signal, path: { id } }), {
     staleTime: 0,
+    refetchInterval: ({ state }) =>
+      state.data?.status === "processing" ? PROCESSING_POLL_MS : false,
   });
   const known = shot.isMissing ? undefined : (shot.data ?? findRecord<Shot | ShotSummary>(id));
   return { ...shot, summary: known?.publishedAt ? known : undefined };

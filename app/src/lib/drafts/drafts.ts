@@ -63,7 +63,12 @@ export const startDraft = async (picked: MediaFile): Promise<string> => {
 };
 
 export const swapDraftFile = async (draft: Draft, picked: MediaFile): Promise<void> => {
-  changeDraft(draft.id, { file: await keepFile(picked), mediaId: undefined });
+  changeDraft(draft.id, {
+    file: await keepFile(picked),
+    mediaId: undefined,
+    isSubmitted: false,
+    failure: undefined,
+  });
   await files.forget(draft.file.name);
 };
 

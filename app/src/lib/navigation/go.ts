@@ -5,12 +5,6 @@ export type AppPath = Extract<Href, string> | `/${string}`;
 
 export const goTo = (path: AppPath): void => router.push(path as Href);
 
-/** Closes a screen that covers the tabs, and opens one inside them. */
-export const leaveFor = (path: AppPath): void => {
-  router.dismissAll();
-  goTo(path);
-};
-
 /** Drops every open screen, so that nothing of an account stays behind it. */
 export const restartAtHome = (): void => {
   router.dismissAll();

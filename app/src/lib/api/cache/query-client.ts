@@ -1,5 +1,5 @@
 import { focusManager, onlineManager, QueryClient } from "@tanstack/react-query";
-import { AppState } from "react-native";
+import { useForeground } from "@/lib/device/foreground";
 import { useNetwork } from "@/lib/device/network";
 
 export const queryClient = new QueryClient({
@@ -15,8 +15,9 @@ export const queryClient = new QueryClient({
   },
 });
 
+queryClient.mount();
 useNetwork.subscribe(({ isOffline }) => onlineManager.setOnline(!isOffline));
-AppState.addEventListener("change", (state) => focusManager.setFocused(state === "active"));
+useForeground.subscribe(({ isForeground }) => focusManager.setFocused(isForeground));
 
 type Topic =
   | "activity"
@@ -43,15 +44,3 @@ export type CacheKey = readonly [Topic, ...unknown[]];
 export const reload = async (...keys: CacheKey[]): Promise<void> => {
   await Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 };
-
-/** Settles once no read is under way, so none can still bring an older state. */
-export const readsSettled = (): Promise<void> =>
-  new Promise((resolve) => {
-    const check = (): void => {
-      if (queryClient.isFetching() > 0) return;
-      stop();
-      resolve();
-    };
-    const stop = queryClient.getQueryCache().subscribe(check);
-    check();
-  });

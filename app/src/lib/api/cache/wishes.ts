@@ -2,7 +2,7 @@ import { create } from "zustand";
 import { useSession } from "@/lib/auth/session";
 import { t } from "@/lib/i18n/translate";
 import { showToast } from "@/lib/toast";
-import { readsSettled } from "./query-client";
+import { queryClient } from "./query-client";
 
 /** A like, follow or save: something that a member switches on and off. */
 export type Toggle = {
@@ -29,6 +29,21 @@ export const recount = (
   isOn: boolean,
 ): number => Math.max(0, (count ?? 0) + Number(isOn) - Number(wasOn ?? false));
 
+// A read that began before the change would bring the old state back. A newer wish needn't wait for it.
+const settledOrChanged = (key: string, saved: boolean): Promise<void> =>
+  new Promise((resolve) => {
+    const check = (): void => {
+      if (queryClient.isFetching() > 0 && useWishes.getState()[key] === saved) return;
+      for (const stop of subscriptions) stop();
+      resolve();
+    };
+    const subscriptions = [
+      queryClient.getQueryCache().subscribe(check),
+      useWishes.subscribe(check),
+    ];
+    check();
+  });
+
 /** Keeps one request in flight for each toggle, and ends on the latest wish. */
 export const wish = async ({ key, send, record }: Toggle, isOn: boolean): Promise<void> => {
   const latest = (): boolean | undefined => useWishes.getState()[key];
@@ -41,7 +56,7 @@ export const wish = async ({ key, send, record }: Toggle, isOn: boolean): Promis
     for (let wanted = latest(); wanted !== undefined && wanted !== saved; wanted = latest()) {
       await send(wanted);
       saved = wanted;
-      await readsSettled();
+      await settledOrChanged(key, saved);
       if (latest() !== undefined) await record(saved);
     }
   } catch {

@@ -4,10 +4,11 @@ import { useRemote } from "@/lib/api/cache/useRemote";
 import * as api from "@/lib/api/generated/sdk.gen";
 import type { PublishedShot, Shot, UnpublishedShot } from "@/lib/api/generated/types.gen";
 import type { ShotDetails } from "@/lib/api/shots";
+import { PROCESSING_POLL_MS } from "@/lib/api/shots";
 import { t } from "@/lib/i18n/translate";
 
 const FIRST_POLL_MS = 120;
-const SLOWEST_POLL_MS = 2000;
+
 const PATIENCE_MS = 10 * 60_000;
 
 export const createShot = async (
@@ -53,7 +54,7 @@ export const untilPublished = async (
 ): Promise<PublishedShot> => {
   let shot = created;
   for (let waited = 0; shot.status === "processing" && waited < PATIENCE_MS; ) {
-    const pause = Math.min(SLOWEST_POLL_MS, Math.max(FIRST_POLL_MS, waited / 25));
+    const pause = Math.min(PROCESSING_POLL_MS, Math.max(FIRST_POLL_MS, waited / 25));
     await new Promise((resolve) => setTimeout(resolve, pause));
     waited += pause;
     shot = (await api.getShot({ signal, path: { id: shot.id } })).data;
@@ -77,7 +78,7 @@ export const useUnpublishedShots = (): UnpublishedShot[] =>
     },
     {
       refetchInterval: ({ state }) =>
-        state.data?.some((shot) => shot.status === "processing") ? SLOWEST_POLL_MS : false,
+        state.data?.some((shot) => shot.status === "processing") ? PROCESSING_POLL_MS : false,
     },
   ).data ?? [];
 

@@ -1,8 +1,8 @@
 import { FIELDS } from "@tackwall/contract/fields";
 import type { ReactNode } from "react";
 import type { Control } from "react-hook-form";
+import type { EnquiryValues } from "@/lib/drafts/enquiry-draft";
 import { t } from "@/lib/i18n/translate";
-import type { EnquiryValues } from "@/pages/profile/hooks/useEnquiry";
 import { TextField } from "@/shared/ui/field/TextField";
 
 export const SenderNameField = ({ control }: { control: Control<EnquiryValues> }): ReactNode => (

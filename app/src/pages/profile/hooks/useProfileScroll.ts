@@ -5,7 +5,7 @@ import type { LayoutChangeEvent } from "react-native";
 import type { ProfileItem } from "@/pages/profile/components/profile-work/ProfileWork";
 import type { ProfileTab } from "@/pages/profile/profile-view";
 import type { PagedListProps } from "@/shared/paged-list/PagedList";
-import { TYPOGRAPHY } from "@/theme/typography";
+import { SPACE } from "@/theme/tokens";
 
 type ProfileScroll = {
   scroll: Pick<
@@ -49,7 +49,7 @@ export const useProfileScroll = (tab: ProfileTab): ProfileScroll => {
       onScroll: ({ nativeEvent: { contentOffset } }) => {
         current.current.offset = contentOffset.y;
         if (Math.abs(contentOffset.y - (awaited.current ?? 0)) < 1) awaited.current = undefined;
-        setIsNameHidden(contentOffset.y > TYPOGRAPHY.display.lineHeight);
+        setIsNameHidden(contentOffset.y > SPACE.xxl);
         setIsStuck(introHeight > 0 && contentOffset.y >= Math.floor(introHeight));
       },
       // The list may reach its full height only after the tab has changed.

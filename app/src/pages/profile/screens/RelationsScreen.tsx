@@ -18,7 +18,7 @@ export const RelationsScreen = ({
   relation: Relation;
 }): ReactNode => {
   const profile = useProfile(FIELDS.username.tidy(username));
-  const people = useRelatives(profile.data?.id ?? "", relation);
+  const people = useRelatives(relation, profile.data?.id);
   const title = t(`profile.${relation}`);
   if (!profile.data) return <Unloaded remote={profile} title={title} missing={missingProfile()} />;
   return (

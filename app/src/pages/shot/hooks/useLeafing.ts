@@ -2,7 +2,7 @@ import { shotSegment } from "@tackwall/contract/links";
 import { router } from "expo-router";
 import { useEffect } from "react";
 import type { ShotSummary } from "@/lib/api/generated/types.gen";
-import { useDesignerShots } from "@/lib/api/profiles";
+import { useDesignerShots, useProfile } from "@/lib/api/profiles";
 import { useArrowKeys } from "@/lib/device/useArrowKeys";
 import type { Portfolio } from "@/shared/shot/shot-href";
 
@@ -21,6 +21,8 @@ export const useLeafing = (
     failure,
     loadMore,
   } = useDesignerShots(shot.owner.id, portfolio?.category);
+  const profile = useProfile(shot.owner.username).data;
+  const total = profile && !portfolio?.category ? profile.shotsCount : `${items.length}+`;
   const index = portfolio ? items.findIndex((item) => item.id === shot.id) : -1;
   const needsMore =
     portfolio !== undefined && !failure && (index < 0 || index >= items.length - SHOTS_AHEAD);
@@ -36,5 +38,5 @@ export const useLeafing = (
 
   return index < 0
     ? undefined
-    : { ...steps, position: `${index + 1} / ${items.length}${hasMore ? "+" : ""}` };
+    : { ...steps, position: `${index + 1} / ${hasMore ? total : items.length}` };
 };

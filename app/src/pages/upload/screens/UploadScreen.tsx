@@ -3,7 +3,7 @@ import { router, useIsFocused } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
 import { useDrafts } from "@/lib/drafts/drafts";
 import { useProgress } from "@/lib/drafts/publisher";
-import { leaveFor } from "@/lib/navigation/go";
+import { goBack, goTo } from "@/lib/navigation/go";
 import { DetailsStep } from "@/pages/upload/components/details-step/DetailsStep";
 import { PickStep } from "@/pages/upload/components/pick-step/PickStep";
 import { PreviewStep } from "@/pages/upload/components/preview-step/PreviewStep";
@@ -20,7 +20,10 @@ export const UploadScreen = ({ draftId }: { draftId: string | undefined }): Reac
   const published = progress?.stage === "published" ? progress.shot : undefined;
 
   useEffect(() => {
-    if (published && isFocused) leaveFor(shotPath(published));
+    if (!published || !isFocused) return;
+    goBack();
+    // Only once this screen has gone does the router know which tab the shot belongs in.
+    return () => goTo(shotPath(published));
   }, [published, isFocused]);
 
   const open = (id: string, at: Step): void => {

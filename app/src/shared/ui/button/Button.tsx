@@ -24,6 +24,8 @@ export type ButtonProps = Target &
     look?: keyof typeof LOOKS;
     icon?: IconName;
     isIconFilled?: boolean;
+    /** Stands in an icon's place. */
+    children?: ReactNode;
     isBusy?: boolean;
     isDisabled?: boolean;
     /** Shares a row's width with its neighbours. */
@@ -38,6 +40,7 @@ export const Button = ({
   isBusy,
   isDisabled,
   isGrowing,
+  children,
   ...rest
 }: ButtonProps): ReactNode => {
   const colors = useColors();
@@ -63,6 +66,7 @@ export const Button = ({
       ) : (
         icon && <Icon name={icon} color={ink} isFilled={isIconFilled} />
       )}
+      {children}
       <Text variant="strong" color={ink} isCentered>
         {label}
       </Text>

@@ -10,7 +10,11 @@ import { themedStyles } from "@/theme/scheme";
 import { BORDER, RADIUS, SIZE, SPACE } from "@/theme/tokens";
 
 type Props = Target &
-  Pick<PressableProps, "aria-label"> & { label: string; icon?: IconName; isSelected?: boolean };
+  Pick<PressableProps, "aria-label" | "onLayout"> & {
+    label: string;
+    icon?: IconName;
+    isSelected?: boolean;
+  };
 
 /** The box is drawn smaller than the area that answers a thumb. */
 export const Chip = ({ label, icon, isSelected, ...rest }: Props): ReactNode => {

@@ -1,6 +1,9 @@
 import type { ReactNode } from "react";
-import { ScrollView } from "react-native";
+import { useRef } from "react";
+import { type LayoutChangeEvent, ScrollView } from "react-native";
 import { Row } from "@/shared/ui/layout/Row";
+import { SPACE } from "@/theme/tokens";
+import { useLayout } from "@/theme/useLayout";
 import { Chip } from "./Chip";
 
 export type Choice<Value> = {
@@ -20,6 +23,14 @@ export const ChipChoice = <Value extends string>({
   onChange,
   gutter,
 }: Choice<Value> & { gutter?: number }): ReactNode => {
+  const line = useRef<ScrollView>(null);
+  const { width } = useLayout();
+  // A link can arrive with a chip chosen that lies past the edge.
+  const reveal = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    const overflow = layout.x + layout.width - width;
+    if (overflow > 0) line.current?.scrollTo({ x: overflow + 2 * SPACE.xxl, animated: false });
+  };
+
   const chips = (
     <Row
       role="group"
@@ -33,14 +44,15 @@ export const ChipChoice = <Value extends string>({
           label={labelOf(option)}
           isSelected={option === value}
           onPress={() => onChange(option)}
+          onLayout={(event) => option === value && reveal(event)}
         />
       ))}
     </Row>
   );
-  return gutter === undefined ? (
-    chips
-  ) : (
+  if (gutter === undefined) return chips;
+  return (
     <ScrollView
+      ref={line}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -21,6 +21,7 @@ const DIRECTIONS = ["left", "right", "up", "down"] as const;
 export const PanZoom = ({ stage, label, onRest, children }: Props): ReactNode => {
   const { frame, content } = stage;
   const zoom = useSharedValue<Zoom>({ scale: 1, x: 0, y: 0 });
+  const focus = useSharedValue({ x: frame.width / 2, y: frame.height / 2 });
   const placement = useAnimatedStyle(() => {
     const { scale, x, y } = zoom.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
@@ -56,7 +57,11 @@ export const PanZoom = ({ stage, label, onRest, children }: Props): ReactNode =>
 
   const gesture = Gesture.Simultaneous(
     Gesture.Pinch()
-      .onChange(({ scaleChange, focalX, focalY }) => zoom.set(scaled(scaleChange, focalX, focalY)))
+      // The pinch's own focal point is measured from the page on the web, and from the view on phones.
+      .onTouchesMove(({ allTouches: [one, other] }) => {
+        if (one && other) focus.set({ x: (one.x + other.x) / 2, y: (one.y + other.y) / 2 });
+      })
+      .onChange(({ scaleChange }) => zoom.set(scaled(scaleChange, focus.get().x, focus.get().y)))
       .onEnd(() => rest(zoom.get())),
     Gesture.Pan()
       .averageTouches(true)

@@ -45,5 +45,5 @@ export const ShotPicture = ({
   );
 };
 
-// Dimming under the pointer would misreport the work's colours.
-const styles = StyleSheet.create({ picture: { flex: 1, opacity: 1 } });
+// Dimming would misreport the work's colours. A swipe that began on the poster would end when that goes.
+const styles = StyleSheet.create({ picture: { flex: 1, opacity: 1, pointerEvents: "box-only" } });

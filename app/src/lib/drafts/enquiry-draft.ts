@@ -1,0 +1,16 @@
+import type { EnquiryWorkType } from "@tackwall/contract/vocabulary";
+import { useSession } from "@/lib/auth/session";
+import { deviceStore } from "@/lib/storage/device-store";
+
+export type EnquiryValues = { workType: EnquiryWorkType; message: string; name: string };
+
+/** Unsent messages by designer. A phone may drop the page while its owner fetches their code from the mail app. */
+export const enquiryDrafts = deviceStore<Record<string, EnquiryValues | undefined>>(
+  "tackwall.enquiries",
+  {},
+);
+
+export const forgetEnquiriesOnSignOut = (): void =>
+  void useSession.subscribe(({ account }, before) => {
+    if (before.account && account?.id !== before.account.id) enquiryDrafts.setState({}, true);
+  });
