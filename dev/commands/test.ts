@@ -17,9 +17,9 @@ type Part = {
 // Each runner fills two cores by itself, so the parts take turns.
 const PARTS: Record<string, Part> = {
   server: { needs: ["ffmpeg", "PostgreSQL"], command: ["vitest", "run"] },
-  phone: { needs: [], command: ["jest"], folder: "app" },
+  phone: { needs: ["PostgreSQL"], command: ["jest"], folder: "app" },
   journeys: {
-    needs: ["ffmpeg", "Chromium"],
+    needs: ["ffmpeg", "Chromium", "PostgreSQL"],
     command: ["playwright", "test"],
     prepare: async () => ({ WEB_DIR: await buildDevWeb() }),
   },

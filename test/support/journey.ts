@@ -1,10 +1,9 @@
 import { test as base, type Locator, type Page } from "@playwright/test";
-import { API } from "@tackwall/contract/api";
 import { FIRST_PAINT_ID } from "@tackwall/contract/first-paint";
-import { API_PATH } from "@tackwall/contract/links";
 import { type LocalServerOptions, startLocalServer } from "#dev/local-server";
+import { startPostgres } from "#dev/postgres";
 import { createClient } from "./client";
-import { createSnapshot } from "./embedded-template";
+import { signInPage } from "./page-session";
 import { signIn, signUp } from "./people";
 import type { TestSite } from "./site";
 
@@ -19,17 +18,25 @@ type Fixtures = {
 
 export const firstPaintOf = (page: Page): Locator => page.locator(`#${FIRST_PAINT_ID}`);
 
-export const test = base.extend<Fixtures, { snapshot: Blob }>({
-  // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern.
-  snapshot: [async ({}, use) => use(await createSnapshot()), { scope: "worker" }],
+export const test = base.extend<Fixtures, { postgres: Awaited<ReturnType<typeof startPostgres>> }>({
+  postgres: [
+    // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern.
+    async ({}, use) => {
+      const postgres = await startPostgres();
+      await use(postgres);
+      await postgres.stop();
+    },
+    { scope: "worker" },
+  ],
 
   siteOptions: [{}, { option: true }],
 
-  site: async ({ snapshot, siteOptions }, use) => {
+  site: async ({ postgres, siteOptions }, use) => {
     const webDir = process.env.WEB_DIR;
     if (!webDir) throw new Error("Run `npm test -- journeys`, which builds the web app first.");
     const env = { LOG_LEVEL: "error", ...siteOptions.env };
-    const server = await startLocalServer({ snapshot, webDir, ...siteOptions, env });
+    const databaseUrl = await postgres.createDatabase();
+    const server = await startLocalServer({ databaseUrl, webDir, ...siteOptions, env });
     await use({
       ...server,
       visitor: createClient(server.url),
@@ -59,16 +66,5 @@ export const test = base.extend<Fixtures, { snapshot: Blob }>({
   },
 
   signInAs: ({ page: firstPage, site }, use) =>
-    use(async ({ email }, page = firstPage) => {
-      await site.visitor.call("startEmailSignIn", { body: { email } });
-      const reply = await page.request.post(site.url + API_PATH + API.verifyEmailCode.path, {
-        data: { email, code: site.mailbox.codeFor(email), wantsCookie: true },
-        failOnStatusCode: true,
-      });
-      const { id, username } = (await reply.json()).user;
-      // The app uses its cookie only when it remembers an account.
-      const session = JSON.stringify({ state: { account: { id, username } }, version: 1 });
-      await page.goto(site.url + API_PATH + API.getHealth.path);
-      await page.evaluate((value) => localStorage.setItem("tackwall.session", value), session);
-    }),
+    use((member, page = firstPage) => signInPage(page, site, member)),
 });
