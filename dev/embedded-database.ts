@@ -2,6 +2,7 @@ import { mkdir } from "node:fs/promises";
 import { Duplex } from "node:stream";
 import { PGlite } from "@electric-sql/pglite";
 import { lock } from "proper-lockfile";
+import { CommandError } from "#scripts/command-error";
 import { createDatabase, type Database } from "#server/db/database";
 
 export type EmbeddedDatabase = Database & {
@@ -56,7 +57,7 @@ const lockFolder = async (dir: string): Promise<() => Promise<void>> => {
     const retries = { retries: 24, factor: 1, minTimeout: 500 };
     return await lock(dir, { stale: 10_000, update: 1000, retries });
   } catch (cause) {
-    throw new Error(
+    throw new CommandError(
       `Another Tackwall is using ${dir}. Stop it, or set DATA_DIR to another folder.`,
       { cause },
     );

@@ -1,6 +1,6 @@
 import { readSettings } from "#server/settings";
+import { CommandError } from "./command-error";
 import { buildRelease } from "./release";
-import { CommandError } from "./shutdown";
 
 // A wrong setting is reported at once, not after a build.
 try {

@@ -1,9 +1,7 @@
 import { constants } from "node:os";
+import { CommandError } from "./command-error";
 
 type Cleanup = () => unknown;
-
-/** A failure that its message explains in full, so it is shown without a stack. */
-export class CommandError extends Error {}
 
 const cleanups: Cleanup[] = [];
 let ending: Promise<never> | undefined;

@@ -1,7 +1,8 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { execa, type Options } from "execa";
+import { CommandError } from "./command-error";
 import { inRepository } from "./paths";
-import { CommandError, isShuttingDown, onShutdown, shutdown } from "./shutdown";
+import { isShuttingDown, onShutdown, shutdown } from "./shutdown";
 
 const GRACE_MS = 8000;
 

@@ -1,6 +1,7 @@
 import getPort from "get-port";
 import { type LocalServer, type LocalServerOptions, startLocalServer } from "#dev/local-server";
-import { CommandError, onShutdown } from "#scripts/shutdown";
+import { CommandError } from "#scripts/command-error";
+import { onShutdown } from "#scripts/shutdown";
 
 /** Reads PORT and checks that it is free, so that a clash shows before any slow set-up. */
 export const readPort = async (host = "127.0.0.1"): Promise<number> => {

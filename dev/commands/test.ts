@@ -3,8 +3,9 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { ensurePrograms, type ProgramName } from "#dev/setup/programs";
 import { buildDevWeb } from "#dev/setup/web";
+import { CommandError } from "#scripts/command-error";
 import { inRepository } from "#scripts/paths";
-import { CommandError, isShuttingDown, onShutdown, shutdown } from "#scripts/shutdown";
+import { isShuttingDown, onShutdown, shutdown } from "#scripts/shutdown";
 import { runTool } from "#scripts/tool";
 
 type Part = {

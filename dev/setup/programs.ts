@@ -1,6 +1,7 @@
 import { createInterface } from "node:readline/promises";
 import { execa } from "execa";
-import { CommandError, onShutdown, shutdown } from "#scripts/shutdown";
+import { CommandError } from "#scripts/command-error";
+import { onShutdown, shutdown } from "#scripts/shutdown";
 import { runTool } from "#scripts/tool";
 import { findChromium, findPostgres, findProgram } from "./find-programs";
 
