@@ -7,6 +7,7 @@ const LIGHT_PAGE = "#f9f7f2";
 
 const site = process.env.EXPO_PUBLIC_SITE_URL;
 const linkHost = site?.startsWith("https://") ? new URL(site).hostname : undefined;
+const buildNumber = Number(process.env.BUILD_NUMBER || 1);
 
 const config: ExpoConfig = {
   name: "Tackwall",
@@ -17,20 +18,25 @@ const config: ExpoConfig = {
   userInterfaceStyle: "automatic",
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(buildNumber),
     supportsTablet: true,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
+    versionCode: buildNumber,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/monochrome-icon.png",
       backgroundColor: DARK_PAGE,
     },
+    // The system's picker and camera app need none of these, and Play asks to justify each.
     blockedPermissions: [
       "android.permission.READ_MEDIA_IMAGES",
       "android.permission.READ_MEDIA_VIDEO",
+      "android.permission.RECORD_AUDIO",
+      "android.permission.SYSTEM_ALERT_WINDOW",
     ],
     intentFilters: linkHost
       ? [

@@ -1,4 +1,5 @@
 import { PALETTES } from "@tackwall/contract/palette";
+import { NavigationBar } from "expo-navigation-bar";
 import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
@@ -24,6 +25,7 @@ export const AppTheme = ({ children }: PropsWithChildren): ReactNode => {
     <SchemeContext value={scheme}>
       <ThemeProvider value={{ ...base, colors: { ...base.colors, background: page } }}>
         <StatusBar style={scheme === "dark" ? "light" : "dark"} />
+        <NavigationBar style="auto" />
         {children}
       </ThemeProvider>
     </SchemeContext>

@@ -1,7 +1,9 @@
 import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SIZE, SPACE, WIDE_FROM } from "./tokens";
 
 type Layout = {
+  /** Without the sides that a notch takes in landscape. */
   width: number;
   height: number;
   isWide: boolean;
@@ -12,7 +14,9 @@ type Layout = {
 };
 
 export const useLayout = (): Layout => {
-  const { width, height } = useWindowDimensions();
+  const { width: windowWidth, height } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  const width = windowWidth - left - right;
   const isWide = width >= WIDE_FROM;
   return {
     width,

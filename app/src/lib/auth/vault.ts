@@ -19,7 +19,8 @@ export const vault: Vault = {
   wantsCookie: false,
   read: async () => {
     if (cached) return cached;
-    const stored = await SecureStore.getItemAsync(KEY, OPTIONS);
+    // Android's keystore can lose its key. Signing in again is the only cure.
+    const stored = await SecureStore.getItemAsync(KEY, OPTIONS).catch(() => null);
     cached ??= stored ? JSON.parse(stored) : undefined;
     return cached;
   },

@@ -4,10 +4,14 @@ import Constants from "expo-constants";
 export const startCrashReports = (): void => {
   const apiKey: unknown = Constants.expoConfig?.extra?.bugsnag?.apiKey;
   if (typeof apiKey !== "string" || apiKey === "" || Bugsnag.isStarted()) return;
-  Bugsnag.start({
-    apiKey,
-    autoTrackSessions: false,
-    enabledBreadcrumbTypes: [],
-    onError: (event) => event.unhandled,
-  });
+  try {
+    Bugsnag.start({
+      apiKey,
+      autoTrackSessions: false,
+      enabledBreadcrumbTypes: [],
+      onError: (event) => event.unhandled,
+    });
+  } catch {
+    // It reads its device id from the secure store, which a locked or faulty keystore refuses.
+  }
 };

@@ -3,6 +3,7 @@ import { create } from "zustand";
 import { t } from "@/lib/i18n/translate";
 import { API_URL } from "@/lib/site";
 import { showToast } from "@/lib/toast";
+import { useForeground } from "./foreground";
 
 /** Offline means that our server can't be reached, whatever the cause. */
 export const useNetwork = create<{ isOffline: boolean }>(() => ({ isOffline: false }));
@@ -11,16 +12,22 @@ export const watchNetwork = (): void => {
   NetInfo.configure({
     reachabilityUrl: `${API_URL}/health`,
     reachabilityMethod: "GET",
-    reachabilityTest: async (response) => response.ok,
+    // Only the server's own answer ends an outage: on Android, NetInfo's listeners also hear the
+    // system's verdict on the internet, which is wrong about a server that is down or on the LAN.
+    reachabilityTest: async ({ ok }) => {
+      useNetwork.setState({ isOffline: !ok });
+      return ok;
+    },
     reachabilityShortTimeout: 2000,
     reachabilityRequestTimeout: 10_000,
     useNativeReachability: false,
   });
   NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    if (isConnected === false) useNetwork.setState({ isOffline: true });
-    else if (typeof isInternetReachable === "boolean")
-      useNetwork.setState({ isOffline: !isInternetReachable });
+    if (isConnected === false || isInternetReachable === false)
+      useNetwork.setState({ isOffline: true });
   });
+  // iOS reports no change of network to an app in the background.
+  useForeground.subscribe(({ isForeground }) => isForeground && recheckNetwork());
 };
 
 export const recheckNetwork = (): void => void NetInfo.refresh();

@@ -12,6 +12,16 @@ const MEDIA_TYPES: Record<PickSource, ImagePicker.MediaType[]> = {
 
 export const hasCamera = (): boolean => true;
 
+/** iOS exports a video after its picker has closed, so the wait needs showing. */
+export const IS_PICKING_BUSY: boolean = true;
+
+const explain = (error: { code?: string }): never => {
+  // Before Android 10 the camera asks for storage as well.
+  if (error.code === "ERR_USER_REJECTED_PERMISSIONS")
+    throw new PermissionDenied(t("upload.cameraDenied"));
+  throw new Error(t("upload.pickFailed"));
+};
+
 /** Gives nothing when the person backs out. */
 export const pickFile = async (source: PickSource): Promise<PickedFile | undefined> => {
   const isCapture = source === "camera" || source === "camcorder";
@@ -31,7 +41,7 @@ export const pickFile = async (source: PickSource): Promise<PickedFile | undefin
       ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Current,
     videoExportPreset: ImagePicker.VideoExportPreset.H264_1920x1080,
     videoMaxDuration: MEDIA_RULES.maxSeconds,
-  });
+  }).catch(explain);
   const asset = assets?.[0];
   if (!asset) return undefined;
   const [width, height] = [asset.width, asset.height].map((side) => (side > 0 ? side : undefined));

@@ -13,6 +13,9 @@ const INPUTS: Record<PickSource, { accept: string; capture?: string }> = {
 /** Desktop browsers ignore `capture`. */
 export const hasCamera = (): boolean => window.matchMedia("(pointer: coarse)").matches;
 
+/** Some browsers never report a closed file dialog, so the wait for one doesn't count as busy. */
+export const IS_PICKING_BUSY: boolean = false;
+
 // expo-image-picker judges a file by its name on the web, and throws on one that it doesn't know.
 export const pickFile = async (source: PickSource): Promise<PickedFile | undefined> => {
   const input = Object.assign(

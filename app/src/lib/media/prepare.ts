@@ -23,6 +23,9 @@ const encode = async (uri: string, format: SaveFormat, width?: number): Promise<
   const context = ImageManipulator.manipulate(uri);
   const image = await (width ? context.resize({ width }) : context).renderAsync();
   const saved = await image.saveAsync({ format, compress: JPEG_QUALITY });
+  // A large photo's bitmap takes hundreds of megabytes, which would otherwise wait for a collection.
+  context.release();
+  image.release();
   return { uri: saved.uri, width: saved.width, height: saved.height };
 };
 

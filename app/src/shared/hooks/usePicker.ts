@@ -1,7 +1,7 @@
 import type { MediaPurpose } from "@tackwall/contract/media-rules";
 import { useSite } from "@/lib/api/auth";
 import type { MediaFile, PickedFile, PickSource } from "@/lib/media/media-file";
-import { pickFile } from "@/lib/media/picker";
+import { IS_PICKING_BUSY, pickFile } from "@/lib/media/picker";
 import { prepareFile } from "@/lib/media/prepare";
 import { type Action, useAction } from "./useAction";
 
@@ -17,9 +17,10 @@ export const usePicker = (purpose: MediaPurpose, onFile: (file: MediaFile) => un
     if (picked) await onFile(await prepareFile(picked, purpose, limits));
   });
   const pick = (source: PickSource): void => {
+    if (action.isBusy) return;
     const picking = pickFile(source);
-    // Some browsers never report a closed file dialog, so the wait for one doesn't count as busy.
-    void Promise.allSettled([picking]).then(() => action.run(picking));
+    if (IS_PICKING_BUSY) void action.run(picking);
+    else void Promise.allSettled([picking]).then(() => action.run(picking));
   };
   return { ...action, pick };
 };

@@ -20,8 +20,12 @@ const TABS: [Place, IconName][] = [
 
 export const TabBar = (tabs: BottomTabBarProps): ReactNode => {
   const styles = useStyles();
+  const { bottom, left, right } = tabs.insets;
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: tabs.insets.bottom }]}>
+    <View
+      role="navigation"
+      style={[styles.bar, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}
+    >
       {TABS.map(([place, icon]) => {
         const { label, isCurrent, link } = destinationOf(place, tabs);
         const color = isCurrent ? "accentText" : "soft";

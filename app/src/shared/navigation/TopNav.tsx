@@ -17,6 +17,7 @@ import { UnreadBadge } from "./UnreadBadge";
 export const TopNav = (tabs: BottomTabBarProps): ReactNode => {
   const styles = useStyles();
   const { gutter } = useLayout();
+  const { top, left, right } = tabs.insets;
   const isMember = useIsMember();
   const upload = destinationOf("upload", tabs);
 
@@ -36,7 +37,10 @@ export const TopNav = (tabs: BottomTabBarProps): ReactNode => {
     <Row
       role="navigation"
       gap="xl"
-      style={[styles.bar, { paddingHorizontal: gutter, marginTop: tabs.insets.top }]}
+      style={[
+        styles.bar,
+        { paddingLeft: left + gutter, paddingRight: right + gutter, marginTop: top },
+      ]}
     >
       <Row isGrowing gap="xl">
         <Touchable {...destinationOf("home", tabs).link} style={styles.link}>

@@ -1,6 +1,7 @@
 import type { MediaPurpose } from "@tackwall/contract/media-rules";
 import { createMedia } from "@/lib/api/generated/sdk.gen";
 import type { UploadTarget } from "@/lib/api/generated/types.gen";
+import { useForeground } from "@/lib/device/foreground";
 import { t } from "@/lib/i18n/translate";
 import type { FileFacts } from "@/lib/media/media-file";
 import { sendBytes, type Transfer } from "./send-bytes";
@@ -22,21 +23,30 @@ export const uploadFile = async (
 ): Promise<void> => {
   const attempt = new AbortController();
   const stop = (): void => attempt.abort();
-  let stall = setTimeout(stop, STALL_MS);
+  let stall: ReturnType<typeof setTimeout> | undefined;
+  // iOS uploads on for a suspended app without telling it, so that time doesn't count.
+  const expectProgress = (): void => {
+    clearTimeout(stall);
+    if (useForeground.getState().isForeground) stall = setTimeout(stop, STALL_MS);
+  };
+  const unsubscribe = useForeground.subscribe(expectProgress);
+  expectProgress();
   transfer?.signal.addEventListener("abort", stop);
   if (transfer?.signal.aborted) stop();
 
   const status = await sendBytes(target, uri, {
     signal: attempt.signal,
     onProgress: (fraction) => {
-      clearTimeout(stall);
-      stall = setTimeout(stop, STALL_MS);
+      expectProgress();
       transfer?.onProgress(fraction);
     },
   })
     .catch(() => {
       throw new Error(t(attempt.signal.aborted ? "upload.stalled" : "upload.dropped"));
     })
-    .finally(() => clearTimeout(stall));
+    .finally(() => {
+      unsubscribe();
+      clearTimeout(stall);
+    });
   if (status < 200 || status >= 300) throw new Error(t("upload.refused"));
 };

@@ -35,6 +35,7 @@ export const upload = {
   slow: "Processing is taking longer than it should",
   fileGone: "This draft's file is no longer on this device. Choose it again",
   published: "Your shot is published",
+  pickFailed: "That file couldn't be opened. Try again, or choose another",
   cameraDenied:
     "Tackwall isn't allowed to use the camera. Allow it in settings to capture your work",
   libraryDenied:

@@ -50,6 +50,7 @@ export const CardTaps = ({
         aria-label={label}
         accessibilityActions={[{ name: "activate" }]}
         onAccessibilityAction={open}
+        onAccessibilityTap={open}
         style={isPressed && { opacity: OPACITY.hovered }}
       >
         {children}

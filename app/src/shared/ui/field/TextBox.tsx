@@ -22,6 +22,8 @@ export const TextBox = ({ label, isInvalid, style, ...rest }: TextBoxProps): Rea
       placeholderTextColor={colors.faint}
       cursorColor={colors.accentText}
       maxFontSizeMultiplier={2}
+      // iOS keeps the caret above the keyboard only in a box that grows instead of scrolling.
+      scrollEnabled={rest.multiline ? false : undefined}
       {...rest}
       style={[styles.box, rest.multiline && styles.paragraph, isInvalid && styles.invalid, style]}
     />
@@ -44,7 +46,6 @@ const useStyles = themedStyles((colors) => ({
   // Phones grow the box with its text unasked; `fieldSizing` has browsers do so.
   paragraph: {
     minHeight: PARAGRAPH_HEIGHT,
-    maxHeight: 2 * PARAGRAPH_HEIGHT,
     verticalAlign: "top",
     ...{ fieldSizing: "content" },
   },

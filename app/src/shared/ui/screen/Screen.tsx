@@ -2,6 +2,7 @@ import { createContext, type PropsWithChildren, type ReactNode, use } from "reac
 import { KeyboardAvoidingView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useNetwork } from "@/lib/device/network";
+import { useAnnouncement } from "@/lib/device/useAnnouncement";
 import { t } from "@/lib/i18n/translate";
 import { usePageTitle } from "@/lib/navigation/usePageTitle";
 import { Icon } from "@/shared/ui/icon/Icon";
@@ -17,18 +18,20 @@ export const Screen = ({ title, children }: PropsWithChildren<{ title?: string }
   const isUnderTopNav = use(UnderTopNavContext);
   const isOffline = useNetwork((network) => network.isOffline);
   usePageTitle(title);
+  useAnnouncement(isOffline ? t("common.offline") : undefined);
 
   return (
     <KeyboardAvoidingView
       role="main"
       behavior="padding"
+      keyboardVerticalOffset={isUnderTopNav ? top + SIZE.wideBar : 0}
       style={[
         styles.screen,
         { paddingTop: isUnderTopNav ? 0 : top, paddingLeft: left, paddingRight: right },
       ]}
     >
       {isOffline && (
-        <Row role="alert" style={styles.banner}>
+        <Row role="alert" aria-live="polite" style={styles.banner}>
           <Icon name="wifiOff" size="xs" />
           <Text variant="mono">{t("common.offline")}</Text>
         </Row>

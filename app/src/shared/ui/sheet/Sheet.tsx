@@ -1,34 +1,25 @@
-import { useIsFocused } from "expo-router";
 import type { PropsWithChildren, ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/lib/i18n/translate";
 import { IconButton } from "@/shared/ui/button/IconButton";
 import { Column } from "@/shared/ui/layout/Column";
 import { Row } from "@/shared/ui/layout/Row";
+import { Overlay } from "@/shared/ui/overlay/Overlay";
 import { Text } from "@/shared/ui/text/Text";
-import { ToastHost } from "@/shared/ui/toast/ToastHost";
 import { themedStyles } from "@/theme/scheme";
 import { BORDER, FIXED_COLORS, RADIUS, SIZE, SPACE } from "@/theme/tokens";
 import { useLayout } from "@/theme/useLayout";
 
 type Props = PropsWithChildren<{ title: string; onClose: () => void; footer?: ReactNode }>;
 
-/** A panel over the screen: from the bottom on a phone, centred on a desktop. It steps aside for Sign-in. */
+/** A panel over the screen: from the bottom on a phone, centred on a desktop. */
 export const Sheet = ({ title, onClose, footer, children }: Props): ReactNode => {
   const styles = useStyles();
   const { isWide } = useLayout();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      visible={useIsFocused()}
-      aria-label={title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, isWide && styles.centered, { paddingTop: top + SPACE.xl }]}
@@ -65,8 +56,7 @@ export const Sheet = ({ title, onClose, footer, children }: Props): ReactNode =>
           )}
         </View>
       </KeyboardAvoidingView>
-      <ToastHost />
-    </Modal>
+    </Overlay>
   );
 };
 

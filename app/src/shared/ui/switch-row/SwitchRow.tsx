@@ -22,6 +22,7 @@ export const SwitchRow = ({ label, hint, isOn, isDisabled, onChange }: Props): R
     <Touchable
       role="switch"
       aria-label={label}
+      accessibilityHint={hint}
       aria-checked={isOn}
       disabled={isDisabled}
       onPress={() => onChange(!isOn)}

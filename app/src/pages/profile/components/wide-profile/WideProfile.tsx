@@ -22,7 +22,10 @@ export const WideProfile = ({ user, view }: { user: User; view: ProfileView }): 
   return (
     <View style={styles.page}>
       <View style={{ width: sideWidth }}>
-        <ScrollView contentContainerStyle={[styles.side, { paddingLeft: gutter }]}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.side, { paddingLeft: gutter }]}
+        >
           <View>
             <ProfileIntro user={user} isRoomy />
             <Row gap="xxs" style={styles.tools}>

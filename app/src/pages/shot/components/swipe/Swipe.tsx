@@ -1,6 +1,7 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useRef, useState } from "react";
 import { Animated, PanResponder, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import type { Steps } from "@/pages/shot/hooks/useLeafing";
+import { isOverlayOpen } from "@/shared/ui/overlay/Overlay";
 import { SPACE } from "@/theme/tokens";
 
 const START_DISTANCE = SPACE.lg;
@@ -26,6 +27,7 @@ export const Swipe = ({
     return PanResponder.create({
       onMoveShouldSetPanResponderCapture: (_, { dx, dy, numberActiveTouches }) =>
         numberActiveTouches === 1 &&
+        !isOverlayOpen() &&
         Math.abs(dx) > Math.max(START_DISTANCE, 2 * Math.abs(dy)) &&
         stepFor(dx) !== undefined,
       onPanResponderMove: (_, { dx }) => offset.setValue(dx),

@@ -1,11 +1,12 @@
+import { groundOf } from "@tackwall/contract/palette";
 import { Image } from "expo-image";
 import { type ReactNode, Suspense, useState } from "react";
-import { Modal, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Media } from "@/lib/api/generated/types.gen";
-import { groundOf } from "@/shared/shot/thumbnail/Thumbnail";
 import { Gestures } from "@/shared/ui/gestures/gestures";
 import { Column } from "@/shared/ui/layout/Column";
+import { Overlay } from "@/shared/ui/overlay/Overlay";
 import { TopBar } from "@/shared/ui/screen/TopBar";
 import { useColors } from "@/theme/scheme";
 import { SIZE } from "@/theme/tokens";
@@ -25,7 +26,7 @@ export const ZoomViewer = ({
   onClose: () => void;
 }): ReactNode => {
   const { width, height } = useLayout();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const [isSharp, setIsSharp] = useState(false);
   const frame = { width, height: height - top - bottom - SIZE.bar - SIZE.touch };
   const fit = Math.min(frame.width / media.width, frame.height / media.height);
@@ -36,14 +37,16 @@ export const ZoomViewer = ({
   };
 
   return (
-    <Modal
-      aria-label={label}
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      onRequestClose={onClose}
-    >
-      <Column isGrowing style={{ paddingTop: top, backgroundColor: useColors().page }}>
+    <Overlay label={label} onClose={onClose}>
+      <Column
+        isGrowing
+        style={{
+          paddingTop: top,
+          paddingLeft: left,
+          paddingRight: right,
+          backgroundColor: useColors().page,
+        }}
+      >
         <TopBar exit="close" onExit={onClose} />
         <Suspense>
           <Gestures.PanZoom stage={stage} label={label}>
@@ -65,6 +68,6 @@ export const ZoomViewer = ({
           </Gestures.PanZoom>
         </Suspense>
       </Column>
-    </Modal>
+    </Overlay>
   );
 };
