@@ -14,7 +14,7 @@ export const auth = {
   resend: "Send a new code",
   termsNote: "By continuing you accept the terms, with their rules on content and child safety.",
   welcomeBack: "Welcome back",
-  headline: "Pin up your work",
+  headline: "Pin up\nyour work",
   expired: "Your session has expired. Sign in to carry on where you were.",
   usernameWhy: "It makes the link to your portfolio, and can't be changed later.",
   usernameExample: "your_name",

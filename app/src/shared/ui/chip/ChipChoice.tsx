@@ -28,7 +28,8 @@ export const ChipChoice = <Value extends string>({
   // A link can arrive with a chip chosen that lies past the edge.
   const reveal = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
     const overflow = layout.x + layout.width - width;
-    if (overflow > 0) line.current?.scrollTo({ x: overflow + 2 * SPACE.xxl, animated: false });
+    if (overflow > layout.width / 2)
+      line.current?.scrollTo({ x: overflow + 2 * SPACE.xxl, animated: false });
   };
 
   const chips = (
