@@ -1,5 +1,8 @@
 /** What the server's first paint says too. The app's translations take these in under the same keys. */
 export const WORDING = {
+  bucket: {
+    unavailable: "This bucket is unavailable",
+  },
   common: {
     appName: "Tackwall",
     home: "Home",

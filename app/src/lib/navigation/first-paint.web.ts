@@ -6,7 +6,7 @@ import {
 } from "@tackwall/contract/first-paint";
 
 // A member may be shown other work than a visitor, and then the pictures never match.
-const PATIENCE_MS = 1500;
+const PATIENCE_FRAMES = 120;
 
 export const readPageData = (): PageData | undefined => {
   const json = document.getElementById(PAGE_DATA_ID)?.textContent;
@@ -71,14 +71,14 @@ export const takeOverFirstPaint = async (): Promise<void> => {
   if (!paint || !app) return;
 
   app.inert = true;
-  const deadline = (await nextFrame()) + PATIENCE_MS;
-  while (!followScroll(app, paint) || isLoading(app) || !hasSamePictures(app, paint)) {
-    if ((await nextFrame()) > deadline) break;
+  for (let frame = 0; frame < PATIENCE_FRAMES; frame++) {
+    await nextFrame();
+    if (followScroll(app, paint) && !isLoading(app) && hasSamePictures(app, paint)) break;
   }
 
   const focused = paint.querySelector(":focus");
   paint.remove();
   app.inert = false;
-  twinOf(app, focused)?.focus();
+  twinOf(app, focused)?.focus({ preventScroll: true });
   twinOf(app, paint.querySelector(`.${PRESSED_CLASS}`))?.click();
 };

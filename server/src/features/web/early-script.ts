@@ -1,12 +1,24 @@
 import { createHash } from "node:crypto";
 import { FIRST_PAINT_ID, PRESSED_CLASS } from "@tackwall/contract/first-paint";
 import { SETTINGS_STORAGE_KEY } from "@tackwall/contract/palette";
+import { SPACE } from "@tackwall/contract/tokens";
 
-/** Runs before anything is drawn: applies the chosen theme, and notes a press that comes before the app. */
+/**
+ * Runs before anything is drawn. It applies the chosen theme, scrolls a chosen chip into view as the
+ * app will, and notes a press that comes before the app.
+ */
 export const EARLY_SCRIPT = `
 try {
   document.documentElement.dataset.theme = JSON.parse(localStorage["${SETTINGS_STORAGE_KEY}"]).state.theme;
 } catch {}
+document.addEventListener("readystatechange", () => {
+  for (const chip of document.querySelectorAll(".chips [aria-current=true]")) {
+    new ResizeObserver(() => {
+      const overflow = chip.offsetLeft + chip.offsetWidth - innerWidth;
+      if (overflow > 0) chip.parentNode.scrollLeft = overflow + ${2 * SPACE.xxl};
+    }).observe(chip);
+  }
+}, { once: true });
 addEventListener("click", ({ target }) => {
   for (const button of document.querySelectorAll("#${FIRST_PAINT_ID} button")) {
     button.classList.toggle("${PRESSED_CLASS}", button.contains(target));

@@ -106,7 +106,7 @@ test.each([
   ["/%E0%A4", "This profile is unavailable"],
   ["/shots/gone-for-good", "This shot is unavailable"],
   ["/shots/%00", "This shot is unavailable"],
-  ["/buckets/gone", "This page doesn't exist"],
+  ["/buckets/gone", "This bucket is unavailable"],
   ["/legal/nothing", "This page doesn't exist"],
   ["/marea/nothing/here", "This page doesn't exist"],
 ])("%s is a 404 that says: %s", async (path, message) => {

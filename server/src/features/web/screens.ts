@@ -47,6 +47,7 @@ const SCREENS: Screen[] = [
     read: async (context, _query, id) => ({
       title: (await readBucket(context, undefined, requireId(id))).name,
     }),
+    missing: MISSING_PAGES.bucket,
   },
   {
     pattern: /^\/([^/]+)\/(?:followers|following)$/,

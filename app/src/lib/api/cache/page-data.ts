@@ -1,7 +1,7 @@
 import type { PageData } from "@tackwall/contract/first-paint";
 import { feedKey } from "@/lib/api/feeds";
 import { currentAccount } from "@/lib/auth/session";
-import { type CacheKey, queryClient, reload } from "./query-client";
+import { type CacheKey, queryClient } from "./query-client";
 
 const asList = (page: unknown): unknown => ({ pages: [page], pageParams: [undefined] });
 
@@ -22,7 +22,6 @@ const entriesOf = (data: PageData): [CacheKey, unknown][] => {
 /** Starts the cache with what the server drew. That is a visitor's view, so an account reads it again. */
 export const cachePageData = (data: PageData | undefined): void => {
   for (const [key, value] of data ? entriesOf(data) : []) {
-    queryClient.setQueryData(key, value);
-    if (currentAccount()) void reload(key);
+    queryClient.setQueryData(key, value, { updatedAt: currentAccount() ? 0 : Date.now() });
   }
 };

@@ -1,4 +1,7 @@
+import { WORDING } from "@tackwall/contract/wording";
+
 export const bucket = {
+  ...WORDING.bucket,
   isPublic: "Optional. Buckets are public, and show on your profile.",
   "new": "New bucket",
   create: "Create bucket",
@@ -11,7 +14,6 @@ export const bucket = {
   deleteTitle: "Delete this bucket?",
   deleteMessage: "The shots in it stay on Tackwall.",
   bucket: "Bucket",
-  unavailable: "This bucket is unavailable",
   empty: "This bucket is empty",
   removeTitle: "Remove from bucket?",
 } as const;
