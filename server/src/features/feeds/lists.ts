@@ -25,7 +25,12 @@ export const popularList = async (
     SELECT ${FIRST_RANK - start + 1} - place::integer AS rank, ${rankedAt}::timestamptz AS time, id
     FROM unnest(${shotIds.slice(start, end)}::text[]) WITH ORDINALITY AS ranked (id, place)
     ORDER BY rank DESC, time DESC, id DESC`;
-  return { head: upTo(start + size + 1), entries: upTo(), isRanked: true };
+  return {
+    head: upTo(start + size + 1),
+    entries: upTo(),
+    isRanked: true,
+    category: filter.category,
+  };
 };
 
 export const recentList = (category: Category | undefined, paging: Paging): ShotList => ({

@@ -147,3 +147,13 @@ test("a member's saves lift a shot once, however many buckets they use", async (
   expect(bucketsCount).toBe(3);
   expect(popularityScore).toBeCloseTo((1 + 3 + 0.05) / 1000, 5);
 });
+
+test("a shot that moves to another category leaves the old one's list at once", async () => {
+  const owner = await site.member();
+  const shot = await addShot(site, owner, { category: "print", likesCount: 1 });
+  const inPrint = () => listIds(owner, "listFeed", { query: { category: "print" } });
+  clock.advance(10);
+  expect(await inPrint()).toContain(shot.id);
+  await owner.call("updateShot", about(shot, { body: { category: "mobile" } }));
+  expect(await inPrint()).not.toContain(shot.id);
+});

@@ -1,11 +1,12 @@
 import type { Page } from "@tackwall/contract/schemas/common";
 import type { ShotSummary } from "@tackwall/contract/schemas/shot";
+import type { Category } from "@tackwall/contract/vocabulary";
 import sql, { raw, type Sql } from "sql-template-tag";
 import type { Context } from "#server/context";
 import { mapPage, orderBy, type Paging, pastCursor, readAhead, toPage } from "#server/db/paging";
 import { BYLINE_COLUMNS, isShownTo, type ViewerId } from "#server/features/profiles/sql";
 import { type CardRow, presentCard } from "./presenter";
-import { cardColumns, isoTime, OWNER_AND_MEDIA } from "./sql";
+import { cardColumns, inCategory, isoTime, OWNER_AND_MEDIA } from "./sql";
 
 export type CardPage = Page<ShotSummary>;
 
@@ -16,6 +17,8 @@ export type ShotList = {
   isRanked?: boolean;
   /** A cheap beginning of `entries`, which is tried first and usually fills the page. */
   head?: Sql;
+  /** For entries that were chosen earlier, since a shot may have left their category. */
+  category?: Category;
 };
 
 type PlacedCard = CardRow & { rank: number; time: string };
@@ -29,7 +32,7 @@ export const findCards = async (
   context: Context,
   viewerId: ViewerId,
   paging: Paging,
-  { entries, head, isRanked }: ShotList,
+  { entries, head, isRanked, category }: ShotList,
 ): Promise<PlacedCard[]> => {
   const rank = isRanked ? "entry.rank" : undefined;
   const order = orderBy({ rank, time: "entry.time", id: "entry.id" });
@@ -42,7 +45,8 @@ export const findCards = async (
         SELECT ${raw(rank ?? "0")} AS rank, ${isoTime(sql`entry.time`)} AS time, entry.id, card.*
         FROM (${source}) AS entry, LATERAL (
           SELECT ${cardColumns(viewerId)}, ${BYLINE_COLUMNS} FROM shots AS shot ${OWNER_AND_MEDIA}
-          WHERE shot.id = entry.id AND shot.status = 'published' AND ${isShownTo(viewerId)} LIMIT 1
+          WHERE shot.id = entry.id AND shot.status = 'published' ${inCategory(category)}
+            AND ${isShownTo(viewerId)} LIMIT 1
         ) AS card ${order}`,
     );
   const cards = head ? await read(head) : [];
