@@ -10,3 +10,5 @@ export const publicFolder = (mediaId: string): string => `${PUBLIC_ROOT}/${media
 export const privateFolder = (mediaId: string): string => `originals/${mediaId}`;
 
 export const mediaUrl = (siteUrl: string, key: string): string => `${siteUrl}/${key}`;
+
+export const mediaIdIn = (key: string): string => key.split("/")[1] ?? "";

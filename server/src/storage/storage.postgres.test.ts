@@ -7,6 +7,7 @@ import { join } from "node:path";
 import { Readable } from "node:stream";
 import { buffer } from "node:stream/consumers";
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from "vitest";
+import { addShot } from "#test/support/community";
 import { mediaCase } from "#test/support/media-case";
 import type { TestMember } from "#test/support/people";
 import {
@@ -150,10 +151,11 @@ for (const [kind, startStore] of Object.entries({ folder: startFolder, S3: start
     });
 
     test("a viewer who hangs up frees the file", async () => {
-      await storage.write("media/large/full.mp4", Buffer.alloc(20_000_000));
+      const key = `media/${(await addShot(site, ana)).mediaId}/full.mp4`;
+      await storage.write(key, Buffer.alloc(20_000_000));
       const read = vi.spyOn(storage, "read");
       onTestFinished(() => read.mockRestore());
-      const [response] = await once(get(`${site.url}/media/large/full.mp4`), "response");
+      const [response] = await once(get(`${site.url}/${key}`), "response");
       response.destroy();
       const stream = await read.mock.results[0].value;
       await expect.poll(() => stream.destroyed).toBe(true);

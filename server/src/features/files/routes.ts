@@ -5,8 +5,9 @@ import type { Request, RequestHandler } from "express";
 import type { Context } from "#server/context";
 import { notFound } from "#server/http/errors";
 import { type Route, rawRoute } from "#server/http/route";
-import { isPublicKey, PUBLIC_ROOT } from "#server/storage/keys";
+import { PUBLIC_ROOT } from "#server/storage/keys";
 import type { ByteRange } from "#server/storage/storage";
+import { createFileGuard, type IsServed } from "./service";
 
 const STALL_MS = 120_000;
 
@@ -20,10 +21,10 @@ const rangeOf = (request: Request, size: number): ByteRange | "unsatisfiable" | 
 };
 
 const serveFile =
-  ({ storage }: Context): RequestHandler =>
+  ({ storage }: Context, isServed: IsServed): RequestHandler =>
   async (request, response) => {
     const key = request.path.slice(1);
-    const size = isPublicKey(key) ? await storage.sizeOf(key) : undefined;
+    const size = (await isServed(key)) ? await storage.sizeOf(key) : undefined;
     if (!size) throw notFound();
 
     // The file at a key never changes, so any copy of it is fresh.
@@ -50,5 +51,5 @@ const serveFile =
   };
 
 export const fileRoutes = (context: Context): Route[] => [
-  rawRoute("get", `/${PUBLIC_ROOT}/*key`, serveFile(context)),
+  rawRoute("get", `/${PUBLIC_ROOT}/*key`, serveFile(context, createFileGuard(context))),
 ];

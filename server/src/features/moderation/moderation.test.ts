@@ -90,6 +90,24 @@ test("a suspended member is hidden and shut out until restored, and their old to
   expect((await site.account(designer.email)).id).toBe(designer.id);
 });
 
+test("a file is served only while its owner and its shot are shown", async () => {
+  const designer = await site.member();
+  const shot = await addShot(site, designer);
+  const key = `media/${shot.mediaId}/full.png`;
+  await site.context.storage.write(key, mediaCase("plain.png"));
+  const status = async () => (await fetch(`${site.url}/${key}`, { method: "HEAD" })).status;
+  expect(await status()).toBe(200);
+  await suspendMember(site.context, designer.username);
+  expect(await status()).toBe(404);
+  await restoreMember(site.context, designer.username);
+  expect(await status()).toBe(200);
+
+  // A deletion whose job no worker has taken yet.
+  await shot.update({ status: "deleted" });
+  await site.context.db.signal("hidden", shot.id);
+  expect(await status()).toBe(404);
+});
+
 test("an unknown target is named", async () => {
   await expect(suspendMember(site.context, `${site.url}/nobody`)).rejects.toThrow(
     "There is no member nobody",
