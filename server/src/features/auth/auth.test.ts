@@ -102,6 +102,15 @@ describe("codes", () => {
     expect((await start(email)).status).toBe(204);
   });
 
+  test("a code that is refused to an address costs its network nothing", async () => {
+    const spent = () =>
+      site.context.db.query("SELECT points FROM rate_limits WHERE key LIKE 'codesPerClient%'");
+    const { email } = await mailedCode();
+    const [{ points }] = await spent();
+    await Promise.all(Array.from({ length: 6 }, () => start(email)));
+    expect(await spent()).toEqual([{ points: points + 4 }]);
+  });
+
   test("a mail outage is a 503 that uses up no codes", async () => {
     const email = uniqueEmail();
     site.mailbox.refuseWith(451);

@@ -24,9 +24,12 @@ const codeMail = (to: string, code: string): Mail => ({
 
 /** Never looks for an account, so neither its reply nor its timing tells whether there is one. */
 export const sendCode = async (context: Context, email: string, network: string): Promise<void> => {
-  const { mailer, models, rateLimits } = context;
-  await rateLimits.spend("codesPerClientPerHour", network);
-  await rateLimits.spend("codesPerAddressPerHour", email);
+  const { db, mailer, models, rateLimits } = context;
+  // Both or neither, so that one person's refused requests don't use up their whole office's codes.
+  await db.transaction(async () => {
+    await rateLimits.spend("codesPerClientPerHour", network);
+    await rateLimits.spend("codesPerAddressPerHour", email);
+  });
   const code = String(randomInt(10 ** LIMITS.codeLength)).padStart(LIMITS.codeLength, "0");
   const codeHash = hashOf(context, email, code);
   await models.SignInCode.upsert({
