@@ -107,7 +107,8 @@ export const removeShots = (context: Context, shotIds: string[]): Promise<void> 
       WITH unsaved AS (DELETE FROM bucket_items ${ofTheseShots}),
       unliked AS (DELETE FROM likes ${ofTheseShots}),
       events AS (DELETE FROM activity_events ${ofTheseShots})
-      UPDATE shots SET status = 'deleted', prominence = 0
+      UPDATE shots SET status = 'deleted', prominence = 0,
+        title = 'Deleted', description = '', alt_text = '', tags = '{}', search_vector = ''
       WHERE id = ANY (${shotIds}) RETURNING media_id AS id`);
     await removeMedia(
       context,

@@ -103,6 +103,13 @@ test("a deleted shot leaves every bucket and inbox, and is a 404 for everyone", 
   }
 });
 
+test("the row of a deleted shot keeps none of its words", async () => {
+  const words = { title: "secret", description: "secret", altText: "secret", tags: ["secret"] };
+  const shot = await addShot(site, ana, words);
+  await ana.call("deleteShot", about(shot));
+  expect(JSON.stringify(await shot.reload())).not.toContain("secret");
+});
+
 test("a suspended member's shot is unavailable until they are restored", async () => {
   const owner = await site.member();
   const shot = await addShot(site, owner);
