@@ -36,7 +36,8 @@ export const accountEndpoints = {
     body: z.object({
       confirm: z
         .string()
-        .describe("The username, or the e-mail address of an account without one."),
+        .nullable()
+        .describe("The username. An account without one sends its e-mail address, or null."),
     }),
   },
   setAvatar: {

@@ -2,11 +2,10 @@ import type { Endpoints } from "@tackwall/contract/endpoint";
 import { FIELDS } from "@tackwall/contract/fields";
 import { LIMITS } from "@tackwall/contract/limits";
 import {
-  Category,
+  CategoryFilter,
   Id,
   IdParams,
   PageQuery,
-  queryParam,
   textInput,
 } from "@tackwall/contract/schemas/common";
 import { ShotPage } from "@tackwall/contract/schemas/shot";
@@ -36,7 +35,7 @@ export const profileEndpoints = {
     summary: "A designer's shots, featured first",
     access: "visitor",
     params: IdParams,
-    query: PageQuery.extend({ category: queryParam(Category) }),
+    query: PageQuery.extend({ category: CategoryFilter }),
     reply: ShotPage,
   },
   setFeatured: {

@@ -1,5 +1,5 @@
 import type { Endpoints } from "@tackwall/contract/endpoint";
-import { Category, IdParams, PageQuery, queryParam } from "@tackwall/contract/schemas/common";
+import { CategoryFilter, IdParams, PageQuery, queryParam } from "@tackwall/contract/schemas/common";
 import { Shot, ShotDetails, ShotPage } from "@tackwall/contract/schemas/shot";
 import { FEEDS, TIME_WINDOWS } from "@tackwall/contract/vocabulary";
 import { z } from "zod";
@@ -12,7 +12,7 @@ export const shotEndpoints = {
     access: "visitor",
     query: PageQuery.extend({
       feed: queryParam(z.enum(FEEDS)),
-      category: queryParam(Category),
+      category: CategoryFilter,
       window: queryParam(z.enum(TIME_WINDOWS)),
     }),
     reply: ShotPage,

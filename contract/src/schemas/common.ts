@@ -29,11 +29,16 @@ export const textInput = (field: Field<string>): z.ZodType<string, string> =>
 export const listInput = (field: Field<string[]>): z.ZodType<string[], string[]> =>
   ruledBy(field, z.array(z.string())).describe(`At most ${field.max} items.`);
 
-/** A query parameter that may be missing or empty. */
+/** A query parameter that may be missing. Each of the `blanks` counts as that. */
 export const queryParam = <Schema extends z.ZodType>(
   schema: Schema,
+  blanks: unknown[] = [""],
 ): z.ZodOptional<z.ZodType<z.output<Schema> | undefined>> =>
-  z.preprocess((value) => (value === "" ? undefined : value), schema.optional()).optional();
+  z
+    .preprocess((value) => (blanks.includes(value) ? undefined : value), schema.optional())
+    .optional();
+
+export const CategoryFilter = queryParam(Category, ["", "all"]);
 
 export const PageQuery = z.object({
   cursor: queryParam(z.string().max(200, "This cursor isn't valid")),

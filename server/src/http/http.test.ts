@@ -1,5 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { createLog } from "#server/log";
+import { about, addShot, listIds } from "#test/support/community";
 import { uniqueEmail } from "#test/support/people";
 import { useTestSite } from "#test/support/site";
 
@@ -36,6 +37,31 @@ test("a body's refusal names every field at fault", async () => {
     code: "“code” must be text",
     wantsCookie: "“wantsCookie” must be true or false",
   });
+});
+
+test.each(["", "all"])("the filter “%s” means all", async (filter) => {
+  const member = await site.member();
+  const shot = await addShot(site, member);
+  const query = { feed: "recent", category: filter, window: filter, cursor: "", limit: "" };
+  expect(await listIds(member, "listFeed", { query })).toContain(shot.id);
+  expect(await listIds(member, "listUserShots", about(member, { query }))).toEqual([shot.id]);
+});
+
+test("null stands for an optional field that is left out, but not for a required one", async () => {
+  const member = await site.member();
+  const bucket = await member.call("createBucket", { body: { name: "Logos", description: null } });
+  expect(bucket.description).toBe("");
+  const { error } = await member.request("setFeatured", { body: { shotIds: null } });
+  expect(error.message).toBe("“shotIds” must be a list");
+});
+
+test("null in an edit empties the field, or is refused where it can't be empty", async () => {
+  const member = await site.member();
+  const shot = await addShot(site, member, { description: "Old", tags: ["old"], altText: "Kept" });
+  const edit = (body) => member.request("updateShot", about(shot, { body }));
+  const { body } = await edit({ description: null, tags: null });
+  expect(body).toMatchObject({ description: "", tags: [], altText: "Kept" });
+  expect((await edit({ title: null })).error.message).toBe("“title” must be text");
 });
 
 test("a member's writes are limited, and their reads and other people's writes are not", async () => {

@@ -1,13 +1,12 @@
 import { promisify } from "node:util";
 import { type Endpoint, successStatus } from "@tackwall/contract/endpoint";
 import express, { type Request, type RequestHandler, type Response } from "express";
-import type { z } from "zod";
 import type { Context } from "#server/context";
 import type { Authenticate } from "#server/features/auth/authenticate";
 import { ApiError, invalid, notFound, unavailable } from "./errors";
 import type { ApiRoute, Call } from "./route";
 import { sendJson } from "./send-json";
-import { validate } from "./validation";
+import { settleNulls, validate } from "./validation";
 
 /** The app waits 10 seconds. A database that has gone silent is answered for before then. */
 const DEADLINE_MS = 9000;
@@ -34,8 +33,10 @@ const readQuery = ({ query }: Endpoint, request: Request, maxPageSize: number): 
   return values;
 };
 
-const readBody = (schema: z.ZodType, request: Request): unknown => {
-  if (request.body !== undefined) return validate(schema, request.body);
+const readBody = (endpoint: Endpoint, request: Request): unknown => {
+  const { body: schema } = endpoint;
+  if (!schema) return undefined;
+  if (request.body !== undefined) return validate(schema, settleNulls(endpoint, request.body));
   if (request.is("json") === false && request.headers["content-length"] !== "0") {
     throw new ApiError("bad_request", "Send the body with Content-Type: application/json");
   }
@@ -57,7 +58,7 @@ export const serveEndpoint = (
     const params = readParams(endpoint, request);
     const query = readQuery(endpoint, request, limits.maxPageSize);
     if (endpoint.body) await parseJson(request, response);
-    const body = endpoint.body && readBody(endpoint.body, request);
+    const body = readBody(endpoint, request);
     const call = { viewer, params, query, body, request, response };
     if (!isWrite || !viewer) return handle(call);
 

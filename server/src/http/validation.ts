@@ -1,4 +1,5 @@
-import type { z } from "zod";
+import type { Endpoint } from "@tackwall/contract/endpoint";
+import { z } from "zod";
 import { ApiError } from "./errors";
 
 const MAX_FIELDS = 20;
@@ -39,4 +40,22 @@ export const validate = <Value>(schema: z.ZodType<Value>, input: unknown): Value
     fields[path.filter((step) => typeof step === "string").join(".") || "body"] ??= message;
   }
   throw new ApiError("invalid", Object.values(fields).join(". "), { fields });
+};
+
+/**
+ * Many clients write null for an optional field that they have no value for. In a PATCH it empties
+ * the field, and is left to be refused where that can't be done.
+ */
+export const settleNulls = ({ method, body: schema }: Endpoint, body: unknown): unknown => {
+  if (!(schema instanceof z.ZodObject && body instanceof Object) || Array.isArray(body))
+    return body;
+  const standInFor = (field: z.ZodType): unknown =>
+    method === "patch"
+      ? (["", []].find((empty) => field.safeParse(empty).success) ?? null)
+      : undefined;
+  const settled: Record<string, unknown> = { ...body };
+  for (const [name, field] of Object.entries(schema.shape)) {
+    if (settled[name] === null && field instanceof z.ZodOptional) settled[name] = standInFor(field);
+  }
+  return settled;
 };

@@ -116,6 +116,8 @@ describe("deleting the account", () => {
   test("needs the username, or the address of an account without one", async () => {
     const [member, account] = [await site.member(), await site.account()];
     expect((await remove(member, member.email)).error.fields.confirm).toMatch(/username/);
+    expect((await remove(member, null)).error.fields.confirm).toMatch(/username/);
+    expect((await remove(await site.account(), null)).status).toBe(204);
     expect((await remove(account, "")).error.fields.confirm).toMatch(/e-mail/);
     expect((await remove(member, ` @${member.username.toUpperCase()}`)).status).toBe(204);
     expect((await remove(account, account.email)).status).toBe(204);

@@ -30,9 +30,15 @@ export const purgeAccountJob: Job<{ userId: string }> = {
 };
 
 /** Hides the account at once. A job then removes its rows and files. */
-export const deleteAccount = (context: Context, userId: string, confirm: string): Promise<void> =>
+export const deleteAccount = (
+  context: Context,
+  userId: string,
+  confirm: string | null,
+): Promise<void> =>
   changeAccount(context, userId, async (user) => {
-    if (FIELDS.username.tidy(confirm) !== (user.username ?? user.email)) {
+    const typed = confirm && FIELDS.username.tidy(confirm);
+    const accepted = user.username ? [user.username] : [user.email, null];
+    if (!accepted.includes(typed)) {
       throw invalid(
         "confirm",
         `Type your ${user.username ? "username" : "e-mail address"} to confirm`,
