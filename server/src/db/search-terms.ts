@@ -17,6 +17,11 @@ const PLAIN_LETTERS: Record<string, string> = {
   ħ: "h",
   ı: "i",
   ς: "σ",
+  ی: "ي",
+  ى: "ي",
+  ک: "ك",
+  ʼ: "'",
+  ʻ: "'",
 };
 
 const SPACELESS =
@@ -43,6 +48,15 @@ const wordsIn = (text: string): string[][] =>
     spaceless ? [...spaceless] : [[...word].slice(0, MAX_LEXEME_LENGTH).join("")],
   );
 
+/** Adds each word that has an apostrophe once more without it, so that "joes" finds "Joe’s". */
+const withJoinedWords = (text: string): string => {
+  const joined = text
+    .split(/\s/)
+    .map((word) => word.split(/['’ʼʻ]/))
+    .flatMap((parts) => (parts.length > 1 ? parts.join("") : []));
+  return [text, ...joined].join(" ");
+};
+
 // An index can't tell weights apart, but it can tell a mark on the lexeme.
 const NAME_MARK = "^";
 
@@ -50,7 +64,7 @@ const NAME_MARK = "^";
 export const toSearchVector = (names: string, details: string): string => {
   let position = 0;
   const entries = (text: string, mark: string): string[] =>
-    wordsIn(text).flatMap((lexemes) => {
+    wordsIn(withJoinedWords(text)).flatMap((lexemes) => {
       // The gap keeps a phrase from matching across two words.
       position += 1;
       return lexemes.map((lexeme) => `'${mark}${lexeme}':${position++}`);
