@@ -58,7 +58,12 @@ test.each([
   ["image/png", 10 * MEGABYTE, "shot", "Images must be 10 MB or smaller"],
   ["image/gif", 10 * MEGABYTE, "shot", "GIFs must be 10 MB or smaller"],
   ["video/mp4", 50 * MEGABYTE, "shot", "Videos must be 50 MB or smaller"],
-  ["application/octet-stream", 50 * MEGABYTE, "shot", "Videos must be 50 MB or smaller"],
+  [
+    "application/octet-stream",
+    50 * MEGABYTE,
+    "shot",
+    "Images must be 10 MB or smaller. GIFs must be 10 MB or smaller. Videos must be 50 MB or smaller",
+  ],
   ["video/mp4", 10 * MEGABYTE, "avatar", "Images must be 10 MB or smaller"],
 ])(
   "%s of over %i bytes for a %s is refused before it is sent",

@@ -8,7 +8,7 @@ import {
   sniffMime,
 } from "@tackwall/contract/media-rules";
 import type { UploadTarget } from "@tackwall/contract/schemas/shot";
-import type { MediaKind } from "@tackwall/contract/vocabulary";
+import { MEDIA_KINDS, type MediaKind } from "@tackwall/contract/vocabulary";
 import type { Context } from "#server/context";
 import { newId } from "#server/db/ids";
 import type { MediaAssetFields } from "#server/db/models/media-asset";
@@ -44,9 +44,10 @@ const kindOf = (mime: string): MediaKind => (isSupported(mime) ? KIND_BY_MIME[mi
 /** Spares a hopeless upload. An unknown type may be anything, so it gets the largest allowance. */
 const refuseEarly = ({ mime, sizeBytes, purpose }: Declared): void => {
   if (sizeBytes === 0) throw invalid("sizeBytes", MEDIA_PROBLEMS.empty);
-  const shotKind = isSupported(mime) ? KIND_BY_MIME[mime] : "video";
-  const problem = mediaProblem({ kind: purpose === "avatar" ? "image" : shotKind, sizeBytes });
-  if (problem) throw new ApiError("too_large", problem);
+  const shotKinds = isSupported(mime) ? [KIND_BY_MIME[mime]] : MEDIA_KINDS;
+  const kinds = purpose === "avatar" ? (["image"] as const) : shotKinds;
+  const problems = kinds.map((kind) => mediaProblem({ kind, sizeBytes }));
+  if (problems.every(Boolean)) throw new ApiError("too_large", problems.join(". "));
 };
 
 export const createMedia = async (
