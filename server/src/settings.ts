@@ -3,22 +3,13 @@ import { type AdjustableLimits, DEFAULT_LIMITS } from "@tackwall/contract/limits
 import addressparser from "nodemailer/lib/addressparser";
 import { z } from "zod";
 import { type Environment, type EnvironmentReader, readEnvironment } from "./environment";
+import type { S3Options } from "./storage/s3-storage";
 
 const LOG_LEVELS = ["debug", "info", "warn", "error", "silent"] as const;
 
 export type MailAddress = { name: string; address: string };
 
-export type StorageSettings =
-  | { kind: "folder"; dir: string }
-  | {
-      kind: "s3";
-      bucket: string;
-      region: string;
-      endpoint?: string;
-      accessKeyId?: string;
-      secretAccessKey?: string;
-      isPathStyle: boolean;
-    };
+export type StorageSettings = { kind: "folder"; dir: string } | ({ kind: "s3" } & S3Options);
 
 /** With a `baseUrl`, the provider's paths are requested there and not from its own hosts. */
 type ProviderApp = { clientId: string; baseUrl?: string };

@@ -3,12 +3,13 @@ import pLimit from "p-limit";
 import type { Context } from "#server/context";
 import type { MediaAssetFields } from "#server/db/models/media-asset";
 import type { UserFields } from "#server/db/models/user";
+import { changeAccount } from "#server/features/account/service";
 import { readMe } from "#server/features/profiles/service";
 import { advanceMedia } from "#server/features/publishing/media-state";
 import { removeMedia } from "#server/features/publishing/removal";
 import { renderUpload } from "#server/features/publishing/render-upload";
 import { findUpload, inspectUpload, uploadInUse } from "#server/features/publishing/uploads";
-import { invalid, unauthorized, unavailable } from "#server/http/errors";
+import { invalid, unavailable } from "#server/http/errors";
 import { renderAvatar } from "#server/media/avatar";
 import { MediaRejection } from "#server/media/rejection";
 
@@ -22,9 +23,7 @@ const swapAvatar = (
   userId: string,
   avatar: Pick<UserFields, "avatarMediaId" | "avatarKey">,
 ): Promise<void> =>
-  context.db.transaction(async () => {
-    const user = await context.models.User.findByPk(userId, { lock: true });
-    if (!user) throw unauthorized();
+  changeAccount(context, userId, async (user) => {
     const previousId = user.avatarMediaId;
     await user.update(avatar);
     if (previousId) await removeMedia(context, [previousId]);
