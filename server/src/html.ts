@@ -22,4 +22,4 @@ const render = (fragment: Fragment): string => {
 
 /** A template in which every value stays text, unless it is itself `Html`. */
 export const html = (parts: TemplateStringsArray, ...values: Fragment[]): Html =>
-  new Html(String.raw({ raw: parts }, ...values.map(render)));
+  new Html(parts.reduce((markup, part, index) => markup + render(values[index - 1]) + part));

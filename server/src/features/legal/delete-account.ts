@@ -3,6 +3,7 @@ import { type LegalText, mailTo } from "./legal-text";
 
 export const DELETE_ACCOUNT: LegalText = {
   title: "Deleting an account",
+  shortTitle: "Deletion",
   summary: "You can delete your Tackwall account yourself, in the app or in a browser.",
   write: (operator) => html`
 <ol>

@@ -4,7 +4,12 @@ import type { Settings } from "#server/settings";
 
 export type Operator = Settings["operator"];
 
-export type LegalText = { title: string; summary: string; write: (operator: Operator) => Html };
+export type LegalText = {
+  title: string;
+  shortTitle?: string;
+  summary: string;
+  write: (operator: Operator) => Html;
+};
 
 export const mailTo = ({ email }: Operator): Html => html`<a href="mailto:${email}">${email}</a>`;
 

@@ -43,7 +43,7 @@ export const presentLegalPage = (shell: Shell, settings: Settings, page: LegalPa
   const { title, summary, write } = TEXTS[page];
   const links = LEGAL_PAGES.map(
     (other) =>
-      html`<a class="row" href="${legalPath(other)}" aria-current="${other === page ? "page" : "false"}">${TEXTS[other].title}</a>`,
+      html`<a class="row" href="${legalPath(other)}" aria-current="${other === page ? "page" : "false"}">${TEXTS[other].shortTitle ?? TEXTS[other].title}</a>`,
   );
   return renderDocument(shell, {
     title,

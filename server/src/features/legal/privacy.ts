@@ -25,7 +25,7 @@ export const PRIVACY: LegalText = {
 <p>Tackwall’s own log notes the kind of each request, how it ended and how long it took. It doesn’t note who made it or what they searched for.</p>
 
 <h2>On your device</h2>
-<p>The app stores your sign-in, settings, recent searches, drafts and the feeds that you last saw. In a browser, signing in sets one cookie, which keeps you signed in. Visitors get none.</p>
+<p>The app stores your sign-in, settings, recent searches, drafts, unsent enquiries and the feeds that you last saw. In a browser, signing in sets one cookie, which keeps you signed in. Visitors get none.</p>
 
 <h2>Who else handles it</h2>
 <p>The companies that host our servers and files and deliver our mail handle data on our behalf. If the phone app crashes, it may send Bugsnag a report with the error, details of the app and device, and a random id of the installation. Beyond that, we hand data over only where the law requires it.</p>

@@ -113,7 +113,8 @@ const wordmark = (faces: Faces): Html => html`
 /** The card as SVG. A name in a script that the fonts lack gives way to the username. */
 export const drawProfileCard = (facts: CardFacts, pictures: CardPictures, faces: Faces): Buffer => {
   const handle = `@${facts.username}`;
-  const name = drawable(faces.heading, facts.displayName.normalize("NFKC").toUpperCase());
+  // Greek drops its accents in capitals, and its rules leave other scripts alone.
+  const name = drawable(faces.heading, facts.displayName.normalize("NFKC").toLocaleUpperCase("el"));
   const note = (text: string, color: string): Line => ({
     text,
     style: { face: faces.mono, size: 23, color },
