@@ -27,9 +27,9 @@ beforeAll(async () => {
   const home = await mkdtemp(join(tmpdir(), "tackwall-installed-"));
   await execa({
     cwd: home,
-  })`npm install --prefix . --prefer-offline --no-audit ${inject("tarball")}`;
-  installed = join(home, "node_modules/tackwall");
-  tackwall = join(home, "node_modules/.bin/tackwall");
+  })`npm install --global --prefix ${home} --prefer-offline --no-audit ${inject("tarball")}`;
+  installed = join(home, "lib/node_modules/tackwall");
+  tackwall = join(home, "bin/tackwall");
   return () => rm(home, { recursive: true });
 });
 

@@ -5,7 +5,7 @@ import type { TestProject } from "vitest/node";
 import { openEmbeddedDatabase } from "#dev/embedded-database";
 import { migrateTemplate } from "./migrate-template";
 
-export const createSnapshot = async (): Promise<Blob> => {
+const createSnapshot = async (): Promise<Blob> => {
   const db = await openEmbeddedDatabase();
   await migrateTemplate(db);
   return db.dump().finally(db.close);
