@@ -3,7 +3,7 @@ import { createSharedReads, type SharedReads } from "#server/db/shared-reads";
 import type { SharedPage } from "./presenter";
 import { createRankings, type Rankings } from "./rankings";
 
-// About 40 kB each.
+// About 16 kB each.
 const MAX_PAGES = 400;
 
 /** What a process remembers of the feeds. Nothing in it belongs to one viewer. */

@@ -1,23 +1,18 @@
 import type { Page } from "@tackwall/contract/schemas/common";
 import type { ShotSummary } from "@tackwall/contract/schemas/shot";
 
-/** A page as a visitor sees it. Many readers share it, so its JSON is written only once. */
-export type SharedPage = Page<ShotSummary> & { itemsJson: string[]; json: Buffer };
+/** A page as a visitor sees it. As bytes it is ready to send, and far smaller than as objects. */
+export type SharedPage = { json: Buffer; shotIds: string[]; ownerIds: string[] };
 
-const pageJson = (itemsJson: string[], nextCursor: string | null): string =>
-  `{"items":[${itemsJson.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+export const presentSharedPage = (page: Page<ShotSummary>): SharedPage => ({
+  json: Buffer.from(JSON.stringify(page)),
+  shotIds: page.items.map(({ id }) => id),
+  ownerIds: page.items.map(({ owner }) => owner.id),
+});
 
-export const presentSharedPage = (page: Page<ShotSummary>): SharedPage => {
-  const itemsJson = page.items.map((item) => JSON.stringify(item));
-  return { ...page, itemsJson, json: Buffer.from(pageJson(itemsJson, page.nextCursor)) };
-};
-
-/** The page's JSON for a member who likes these of its shots. The page itself is left as it is. */
-export const presentWithLikes = (page: SharedPage, likedIds: string[]): string | Buffer => {
-  if (likedIds.length === 0) return page.json;
-  const itemsJson = [...page.itemsJson];
-  for (const [index, item] of page.items.entries()) {
-    if (likedIds.includes(item.id)) itemsJson[index] = JSON.stringify({ ...item, likedByMe: true });
-  }
-  return pageJson(itemsJson, page.nextCursor);
+/** A copy of the page for someone who likes these of its shots. */
+export const presentWithLikes = ({ json }: SharedPage, likedIds: string[]): Page<ShotSummary> => {
+  const page: Page<ShotSummary> = JSON.parse(json.toString());
+  for (const item of page.items) item.likedByMe = likedIds.includes(item.id);
+  return page;
 };

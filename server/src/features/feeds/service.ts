@@ -27,8 +27,7 @@ const readPublicFeed = async (
   return readCards(context, viewerId, paging, list);
 };
 
-/** A page of Popular or Recent as a visitor sees it, no older than the viewer's last change. */
-export const readSharedPage = (
+const sharedPageFor = (
   context: Context,
   viewer: Viewer | undefined,
   query: FeedQuery,
@@ -39,29 +38,34 @@ export const readSharedPage = (
   );
 };
 
+/** A page of Popular or Recent as a visitor sees it. */
+export const readSharedPage = async (context: Context, query: FeedQuery): Promise<CardPage> =>
+  presentWithLikes(await sharedPageFor(context, undefined, query), []);
+
 /** Gives the page, or its JSON. */
 export const listFeed = async (
   context: Context,
   viewer: Viewer | undefined,
   query: FeedQuery,
-): Promise<CardPage | string | Buffer> => {
+): Promise<CardPage | Buffer> => {
   if (query.feed === "following") {
     if (!viewer) throw unauthorized("Sign in to see the designers you follow");
     const paging = pagingOf(context, query);
     return readCards(context, viewer.id, paging, followingList(viewer.id, query.category, paging));
   }
 
-  const page = await readSharedPage(context, viewer, query);
+  const page = await sharedPageFor(context, viewer, query);
   if (!viewer) return page.json;
   const [own] = await context.db.prepared<{ likedIds: string[] }>(sql`
     SELECT to_json(ARRAY(
-      SELECT id FROM unnest(${page.items.map(({ id }) => id)}::text[]) AS shot (id)
+      SELECT id FROM unnest(${page.shotIds}::text[]) AS shot (id)
       WHERE ${isLikedBy(viewer.id)}
     )) AS "likedIds"
     WHERE NOT EXISTS (
       SELECT FROM blocks
-      WHERE blocker_id = ${viewer.id} AND blocked_id = ANY (${page.items.map(({ owner }) => owner.id)})
+      WHERE blocker_id = ${viewer.id} AND blocked_id = ANY (${page.ownerIds})
     )`);
   // Whoever has blocked someone on this page gets a full page of their own.
-  return own ? presentWithLikes(page, own.likedIds) : readPublicFeed(context, viewer.id, query);
+  if (!own) return readPublicFeed(context, viewer.id, query);
+  return own.likedIds.length > 0 ? presentWithLikes(page, own.likedIds) : page.json;
 };

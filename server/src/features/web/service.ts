@@ -27,7 +27,7 @@ export const readHomeData = async (context: Context, query: LinkQuery): Promise<
     category: oneOf(CATEGORIES, query.category),
     window: feed === "popular" && window !== "all" ? window : undefined,
   } as const;
-  const { items, nextCursor } = await readSharedPage(context, undefined, filters);
+  const { items, nextCursor } = await readSharedPage(context, filters);
   return { page: "home", ...filters, shots: { items, nextCursor } };
 };
 
