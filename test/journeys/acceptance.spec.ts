@@ -182,7 +182,7 @@ test("Acceptance 8: a PNG shows progress, opens its details and tops Recent", as
   await expect(page).toHaveURL(/\/shots\/\w+-onboarding$/);
   await expect(link(page, /^#/)).toHaveText(["#finance", "#ios"]);
 
-  await button(page, "Back").tap();
+  await page.goBack();
   await expectCards(page, ["Onboarding", "Harbour"]);
 });
 
@@ -197,6 +197,7 @@ test("Acceptance 9: a shot's link opens it from a closed app, and a bad id says 
   await expect.poll(async () => (await shot.reload()).viewsCount).toBe(1);
   await button(page, "Back").tap();
   await expect(button(page, "Popular")).toBeVisible();
+  await expect(page).toHaveURL("/");
 
   await visit(page, "/shots/nosuchshot-at-all");
   await expect(text(page, "This shot is unavailable")).toBeVisible();

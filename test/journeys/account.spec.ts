@@ -92,6 +92,9 @@ test("an expired sign-in returns to its screen, and what was under way carries o
   await field(page, "Title").fill("Dunes at six");
   await page.request.post("/api/auth/sign-out", { data: {} });
   await button(page, "Save").tap();
+  await expect(text(page, "Welcome back")).toBeVisible();
+  await button(page, "Close").tap();
+  await button(page, "Keep editing").tap();
   await signInOnScreen(page, site, member.email);
   await expect(heading(page, "Dunes at six")).toBeVisible();
 });

@@ -84,11 +84,16 @@ test("a client opens a link with no account, leafs through the work and gets in 
   await button(page, "Get in touch").tap();
   await button(page, "Full-time").tap();
   await field(page, "Message").fill(`We open in May.\n${MARKUP}`);
-  await visit(page);
-  await button(page, "Get in touch").tap();
+
   await button(page, "Continue").tap();
   await field(page, "Your name").fill("The Bakery");
   await enterCode(page, site, "owner@bakery.example");
+
+  // The phone drops the page while its owner is in the mail app.
+  await visit(page);
+  await button(page, "Get in touch").tap();
+  await button(page, "Continue").tap();
+  await field(page, "Code").fill(site.mailbox.codeFor("owner@bakery.example"));
   await page.route("**/enquiries", (route) => route.fetch().then(() => route.abort()), {
     times: 1,
   });
@@ -102,7 +107,7 @@ test("a client opens a link with no account, leafs through the work and gets in 
   expect(mail.text).toContain(`We open in May.\n${MARKUP}`);
   expect((await studio.call("listEnquiries")).items).toMatchObject([{ workType: "full_time" }]);
   expect(await page.content()).not.toContain(studio.email);
-expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain("We open in May");
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain("We open in May");
 });
 
 test("the name moves into the top bar, the tabs stick, and each tab keeps its place", async ({
@@ -140,6 +145,7 @@ test("a follow carries on after sign-in, shows everywhere at once, and rolls bac
   await button(page, "Back").tap();
 
   await card(page, "Poster").tap();
+  await expect(heading(page, "Poster")).toBeVisible();
   await page.route("**/follow", (route) => route.abort(), { times: 1 });
   await button(page, "Unfollow Kiln").tap();
   await expect(toast(page, "Couldn't save — try again")).toBeVisible();

@@ -53,6 +53,14 @@ test("a feed keeps its place behind a shot, a segment and a tab, until Home is t
   await expectSamePlace();
   expect(await cards(page).count()).toBeLessThan(30);
 
+  await card(page, "Shot 31").focus();
+  for (let number = 32; number < 56; number++) {
+    await page.keyboard.press("Tab");
+    await page.keyboard.press("Tab");
+    await expect(card(page, `Shot ${number}`)).toBeFocused();
+    await expect(card(page, `Shot ${number + 1}`)).toBeAttached();
+  }
+
   await navLink(page, "Home").tap();
   await expectOffset(page, 0);
 });

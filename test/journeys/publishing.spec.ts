@@ -9,6 +9,7 @@ import {
   expectCards,
   field,
   heading,
+  holdRequests,
   navLink,
   text,
   visit,
@@ -158,4 +159,18 @@ test("a file that the server rejects names the reason, and another takes its pla
   expect(await site.context.models.Shot.count({ where: { status: ["published", "failed"] } })).toBe(
     1,
   );
+});
+
+test("a second tab leaves a running upload alone", async ({ page, context, site }) => {
+  await describeShot(page, mediaCase("plain.jpg"), "Dunes");
+  const release = await holdRequests(page, "**/api/uploads/**");
+  await Promise.all([page.waitForRequest("**/api/uploads/**"), button(page, "Publish").tap()]);
+
+  const other = await context.newPage();
+  await visit(other, "/me");
+  await expect(other.getByRole("progressbar", { name: "Dunes" })).toBeVisible();
+  release();
+  await expect(heading(page, "Dunes")).toBeVisible();
+  await expect(other.getByRole("progressbar", { name: "Dunes" })).toBeHidden();
+  expect(await storedTitles(site)).toEqual(["Dunes: published"]);
 });

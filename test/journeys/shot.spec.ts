@@ -47,7 +47,8 @@ test("a tall picture is read at full width, and zooms by pinch", async ({ page, 
     .png()
     .toBuffer();
   const shot = await publishFile(await site.member(), tall, { altText: "A long page" });
-  await visit(page, `/shots/${shot.id}`);
+  await visit(page, "/");
+  await card(page, shot.title).tap();
   await button(page, "Show the whole picture").tap();
   expect(await button(page, "Zoom: A long page").boundingBox()).toMatchObject({
     width: 390,
@@ -55,7 +56,9 @@ test("a tall picture is read at full width, and zooms by pinch", async ({ page, 
   });
   await scrollTo(page, 3000);
 
+  await page.route("**/chunk-*.js", (route) => route.abort(), { times: 1 });
   await button(page, "Zoom: A long page").tap();
+  await button(page, "Retry").tap();
   const width = async () => (await sheet(page).locator("img").last().boundingBox())?.width ?? 0;
   await expect(button(page, "Zoom in")).toBeVisible();
   const before = await width();
@@ -71,6 +74,10 @@ test("a tall picture is read at full width, and zooms by pinch", async ({ page, 
     ],
   );
   await expect.poll(width).toBeGreaterThan(before * 1.5);
+
+  await page.evaluate(() => history.back());
+  await expect(sheet(page)).toBeHidden();
+  await expect(page).toHaveURL(/\/shots\//);
 });
 
 test("a black logo gets a light ground in the dark theme", async ({ page, site }) => {

@@ -2,15 +2,25 @@ import { reloadActivity } from "@/lib/api/activity";
 import { cachePageData } from "@/lib/api/cache/page-data";
 import { restoreCache } from "@/lib/api/cache/stored-cache";
 import { connectApi } from "@/lib/api/http";
+import { forgetCode } from "@/lib/auth/awaited-code";
+import { currentAccount, onAccountLeft, useExpiry, useSession } from "@/lib/auth/session";
 import { startCrashReports } from "@/lib/device/crash-reports";
 import { watchNetwork } from "@/lib/device/network";
-import { forgetEnquiriesOnSignOut } from "@/lib/drafts/enquiry-draft";
+import { enquiryDrafts } from "@/lib/drafts/enquiry-draft";
 import { watchBrowserBack } from "@/lib/navigation/browser-exit";
 import { readPageData } from "@/lib/navigation/first-paint";
 import { pushGateway } from "@/lib/push/installed-gateway";
 import { loadDeviceStores } from "@/lib/storage/device-store";
+import { useSettings } from "@/lib/storage/settings";
 import { showToast } from "@/lib/toast";
 import { loadFonts } from "@/theme/fonts";
+
+const forgetTypedText = (): void => {
+  // Someone who only let their session lapse is still the one who typed it.
+  if (useExpiry.getState().isExpired && !currentAccount()) return;
+  enquiryDrafts.setState({}, true);
+  useSettings.setState({ recentQueries: [] });
+};
 
 /** Starts the app's services, and settles when the first screen can be drawn in its final look. */
 export const launch = async (): Promise<void> => {
@@ -19,7 +29,8 @@ export const launch = async (): Promise<void> => {
   startCrashReports();
   connectApi();
   watchBrowserBack();
-  forgetEnquiriesOnSignOut();
+  onAccountLeft(forgetTypedText);
+  useSession.subscribe(({ account }) => account && forgetCode());
   pushGateway?.onReceive(({ message }) => {
     showToast(message);
     void reloadActivity();

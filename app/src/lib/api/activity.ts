@@ -1,4 +1,4 @@
-import { useIsMember } from "@/lib/auth/session";
+import { currentAccount, useIsMember } from "@/lib/auth/session";
 import { queryClient, reload } from "./cache/query-client";
 import { type Paged, usePaged } from "./cache/usePaged";
 import { useRemote } from "./cache/useRemote";
@@ -9,8 +9,18 @@ const BADGE_INTERVAL_MS = 30_000;
 
 export const useActivity = (): Paged<ActivityEvent> => usePaged(["activity"], api.listActivity);
 
+type Unread = { unreadCount: number };
+
+const readUnread = async (signal: AbortSignal): Promise<{ data: Unread }> => {
+  const before = queryClient.getQueryData<Unread>(["unread"]);
+  const reply = await api.countUnread({ signal });
+  const hasNews = before && reply.data.unreadCount > before.unreadCount;
+  if (hasNews) void reload(["activity"], ["profile", currentAccount()?.username]);
+  return reply;
+};
+
 export const useUnreadCount = (): number =>
-  useRemote(["unread"], (signal) => api.countUnread({ signal }), {
+  useRemote(["unread"], readUnread, {
     enabled: useIsMember(),
     refetchInterval: BADGE_INTERVAL_MS,
     refetchOnWindowFocus: "always",

@@ -26,10 +26,13 @@ export const reportView = (id: string): void => {
   api.viewShot({ path: { id } }).catch(() => {});
 };
 
-export const saveShot = async (id: string, body: ShotDetails): Promise<void> => {
+export const saveShot = async (id: string, body: Partial<ShotDetails>): Promise<void> => {
+  const formerCategory = findRecord<Shot>(id)?.category;
   const { data } = await api.updateShot({ path: { id }, body });
   updateRecord<Shot>(id, () => data);
   void reload(["designerShots", data.ownerId], ["profile", data.owner.username]);
+  if (body.category)
+    void reload(["feed", "popular", formerCategory], ["feed", "recent", formerCategory]);
 };
 
 export const deleteShot = async (id: string): Promise<void> => {

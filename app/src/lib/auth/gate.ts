@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { confirmOnline } from "@/lib/device/network";
+import { afterGoingBack } from "@/lib/navigation/browser-exit";
 import { currentAccount } from "./session";
 
 const waiting: (() => void)[] = [];
@@ -11,7 +12,7 @@ export const openSignIn = (): Promise<void> =>
   });
 
 export const signInClosed = (): void => {
-  for (const resolve of waiting.splice(0)) resolve();
+  for (const resolve of waiting.splice(0)) afterGoingBack(resolve);
 };
 
 /** Runs the action now for a member, and for anyone else once they have become one. */

@@ -22,3 +22,9 @@ export const useIsMember = (): boolean =>
 
 export const useIsMe = (userId: string | undefined): boolean =>
   useSession((session) => session.account !== null && session.account.id === userId);
+
+/** Calls back when an account leaves this device, by signing out or by giving way to another. */
+export const onAccountLeft = (listener: () => void): void =>
+  void useSession.subscribe(({ account }, before) => {
+    if (before.account && account?.id !== before.account.id) listener();
+  });

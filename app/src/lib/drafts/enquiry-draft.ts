@@ -1,5 +1,4 @@
 import type { EnquiryWorkType } from "@tackwall/contract/vocabulary";
-import { useSession } from "@/lib/auth/session";
 import { deviceStore } from "@/lib/storage/device-store";
 
 export type EnquiryValues = { workType: EnquiryWorkType; message: string; name: string };
@@ -9,8 +8,3 @@ export const enquiryDrafts = deviceStore<Record<string, EnquiryValues | undefine
   "tackwall.enquiries",
   {},
 );
-
-export const forgetEnquiriesOnSignOut = (): void =>
-  void useSession.subscribe(({ account }, before) => {
-    if (before.account && account?.id !== before.account.id) enquiryDrafts.setState({}, true);
-  });

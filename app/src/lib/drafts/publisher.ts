@@ -7,6 +7,7 @@ import { reserveUpload, uploadFile } from "@/lib/api/upload/upload-file";
 import { t } from "@/lib/i18n/translate";
 import { files } from "@/lib/media/files";
 import type { MediaFile } from "@/lib/media/media-file";
+import { oneTabAtATime } from "@/lib/storage/other-tabs";
 import { showToast } from "@/lib/toast";
 import {
   allDrafts,
@@ -52,28 +53,35 @@ const halt = (id: string): void => {
   report(id, undefined);
 };
 
+const seeThrough = async (id: string, signal: AbortSignal): Promise<void> => {
+  // Another tab may have published or cancelled it while this one waited for its turn.
+  const draft = findDraft(id);
+  if (signal.aborted) return;
+  if (!draft?.isSubmitted || !draft.details.category) return halt(id);
+  const details = { ...draft.details, category: draft.details.category };
+
+  const resumed = draft.mediaId ? await resumeShot(draft.mediaId, details, signal) : undefined;
+  const created = resumed ?? (await uploadAfresh(draft, details, signal));
+  report(id, { stage: "processing", fraction: 1 });
+  const shot = await untilPublished(created, signal);
+  running.delete(id);
+  report(id, { stage: "published", fraction: 1, shot });
+  showToast(t("upload.published"));
+  await removeDraft(draft);
+};
+
 /** Publishes a draft, outside any screen. Safe to call again after any failure: one draft gives one shot. */
 export const publishDraft = async (id: string): Promise<void> => {
-  const draft = findDraft(id);
-  if (!draft?.details.category || running.has(id)) return;
-  const details = { ...draft.details, category: draft.details.category };
+  if (running.has(id)) return;
   const attempt = new AbortController();
-  const { signal } = attempt;
   running.set(id, attempt);
   report(id, { stage: "uploading", fraction: 0 });
   changeDraft(id, { isSubmitted: true, failure: undefined });
 
   try {
-    const resumed = draft.mediaId ? await resumeShot(draft.mediaId, details, signal) : undefined;
-    const created = resumed ?? (await uploadAfresh(draft, details, signal));
-    report(id, { stage: "processing", fraction: 1 });
-    const shot = await untilPublished(created, signal);
-    running.delete(id);
-    report(id, { stage: "published", fraction: 1, shot });
-    showToast(t("upload.published"));
-    await removeDraft(draft);
+    await oneTabAtATime(id, () => seeThrough(id, attempt.signal));
   } catch (error) {
-    if (signal.aborted) return;
+    if (attempt.signal.aborted) return;
     changeDraft(id, { failure: messageOf(error) });
     halt(id);
   }

@@ -2,4 +2,8 @@
 
 export const watchBrowserBack = (): void => {};
 
-export const useBrowserExit = (_isHeld: boolean, _onBack: () => void): void => {};
+export const useBrowserBack = (_isHeld: boolean, _onBack: () => void): void => {};
+
+export const useUnloadWarning = (_isHeld: boolean): void => {};
+
+export const afterGoingBack = (next: () => void): void => next();

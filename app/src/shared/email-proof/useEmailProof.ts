@@ -1,7 +1,8 @@
 import { FIELDS } from "@tackwall/contract/fields";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { type Control, useForm } from "react-hook-form";
 import { requestCode, signInWithCode } from "@/lib/api/auth";
+import { awaitCode, awaitedAddress, forgetCode } from "@/lib/auth/awaited-code";
 import { t } from "@/lib/i18n/translate";
 import { showToast } from "@/lib/toast";
 import { type Action, useWrite } from "@/shared/hooks/useAction";
@@ -22,7 +23,12 @@ type Options = { email?: string; linkTicket?: string; onProven?: () => unknown }
 /** Signing in by e-mail code, on the Sign-in screen or inside another form. */
 export const useEmailProof = ({ email = "", linkTicket, onProven }: Options): EmailProof => {
   const { control, handleSubmit, resetField } = useForm({ defaultValues: { email, code: "" } });
-  const [sentTo, setSentTo] = useState<string>();
+  const [sentTo, setSentTo] = useState(awaitedAddress);
+  useEffect(() => {
+    if (!sentTo) return;
+    awaitCode(sentTo);
+    return forgetCode;
+  }, [sentTo]);
 
   const action = useWrite(async (address: string, code?: string) => {
     if (code) {

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { useIsMember } from "@/lib/auth/session";
@@ -43,7 +44,7 @@ export const TopNav = (tabs: BottomTabBarProps): ReactNode => {
       ]}
     >
       <Row isGrowing gap="xl">
-        <Touchable {...destinationOf("home", tabs).link} style={styles.link}>
+        <Touchable href="/" onPress={() => router.navigate("/")} style={styles.link}>
           <Wordmark />
         </Touchable>
         {linkTo("home")}

@@ -12,6 +12,7 @@ import { RowsSkeleton } from "@/shared/ui/skeleton/RowsSkeleton";
 import { Text } from "@/shared/ui/text/Text";
 import { useColors } from "@/theme/scheme";
 import { SIZE, SPACE } from "@/theme/tokens";
+import { ListCell } from "./ListCell";
 
 export type PagedListProps<Item> = Pick<
   FlashListProps<Item>,
@@ -62,6 +63,7 @@ export const PagedList = <Item extends { id: string }>({
       {...rest}
       data={items}
       keyExtractor={keyOf}
+      CellRendererComponent={ListCell}
       contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: SPACE.lg, minHeight }}
       maintainVisibleContentPosition={NO_ANCHORING}
       keyboardShouldPersistTaps="handled"

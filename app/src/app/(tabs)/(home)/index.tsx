@@ -1,10 +1,10 @@
 import { CATEGORIES, FEEDS, oneOf, TIME_WINDOWS } from "@tackwall/contract/vocabulary";
-import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
+import { useOwnParams } from "@/lib/navigation/useOwnParams";
 import { HomeScreen } from "@/pages/feed/screens/HomeScreen";
 
 const HomeRoute = (): ReactNode => {
-  const { feed, category, window } = useLocalSearchParams();
+  const { feed, category, window } = useOwnParams();
   const timeWindow = oneOf(TIME_WINDOWS, window);
   return (
     <HomeScreen

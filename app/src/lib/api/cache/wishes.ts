@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import { useSession } from "@/lib/auth/session";
+import { onAccountLeft } from "@/lib/auth/session";
 import { t } from "@/lib/i18n/translate";
 import { showToast } from "@/lib/toast";
 import { queryClient } from "./query-client";
@@ -15,9 +15,7 @@ export type Toggle = {
 /** What the member wants, laid over server data until the cache agrees. So every list shows it at once. */
 export const useWishes = create<Record<string, boolean | undefined>>(() => ({}));
 
-useSession.subscribe(({ account }, before) => {
-  if (account?.id !== before.account?.id) useWishes.setState({}, true);
-});
+onAccountLeft(() => useWishes.setState({}, true));
 
 export const useWish = (key: string, saved: boolean): boolean =>
   useWishes((wishes) => wishes[key]) ?? saved;

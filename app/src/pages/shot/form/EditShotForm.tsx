@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 import { useForm, useFormState } from "react-hook-form";
 import type { Shot } from "@/lib/api/generated/types.gen";
 import { saveShot } from "@/lib/api/shots";
+import { changedFields } from "@/lib/changed-fields";
 import type { DraftDetails } from "@/lib/drafts/drafts";
 import { t } from "@/lib/i18n/translate";
 import { useWrite } from "@/shared/hooks/useAction";
@@ -16,13 +17,15 @@ export const EditShotForm = ({
 }: {
   shot: Shot;
 }): ReactNode => {
-  const { control, handleSubmit } = useForm<DraftDetails>({
-    defaultValues: { title, description, category, tags, altText },
-  });
+  const [opened] = useState({ title, description, category, tags, altText });
+  const { control, handleSubmit } = useForm<DraftDetails>({ defaultValues: opened });
   const { isDirty } = useFormState({ control });
   const [isSaved, setIsSaved] = useState(false);
   const save = useWrite(async (details: DraftDetails) => {
-    await saveShot(id, { ...details, category: details.category ?? category });
+    await saveShot(
+      id,
+      changedFields(opened, { ...details, category: details.category ?? category }),
+    );
     setIsSaved(true);
   });
 

@@ -1,5 +1,6 @@
 import { FIELDS } from "@tackwall/contract/fields";
 import type { Availability, Me, ProfileChanges } from "@/lib/api/generated/types.gen";
+import { changedFields } from "@/lib/changed-fields";
 
 export type ProfileValues = Pick<
   Me,
@@ -34,11 +35,5 @@ export const profileValues = (profile: ProfileValues): ProfileValues => {
 };
 
 /** Only what was changed is sent, so editing a bio doesn't pass for confirming availability. */
-export const changesTo = (saved: ProfileValues, typed: ProfileValues): ProfileChanges => {
-  const before: Record<string, unknown> = profileValues(saved);
-  return Object.fromEntries(
-    Object.entries(profileValues(typed)).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name]),
-    ),
-  );
-};
+export const changesTo = (saved: ProfileValues, typed: ProfileValues): ProfileChanges =>
+  changedFields(profileValues(saved), profileValues(typed));

@@ -1,5 +1,5 @@
 import { LIMITS } from "@tackwall/contract/limits";
-import { type ReactNode, Suspense, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import type { ShotSummary } from "@/lib/api/generated/types.gen";
 import { saveFeatured, useDesignerShots } from "@/lib/api/profiles";
@@ -89,9 +89,7 @@ export const ArrangeScreen = (): ReactNode => {
                 {t("studio.featuredHint")}
               </Text>
               <View style={{ height: rows.length * ROW_HEIGHT }}>
-                <Suspense>
-                  <Gestures.SortableRows rows={rows} rowHeight={ROW_HEIGHT} onMove={move} />
-                </Suspense>
+                <Gestures.SortableRows rows={rows} rowHeight={ROW_HEIGHT} onMove={move} />
               </View>
             </Section>
             {others?.length !== 0 && <Section title={t("studio.otherShots")} />}

@@ -3,6 +3,7 @@ import { router, useIsFocused } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
 import { useDrafts } from "@/lib/drafts/drafts";
 import { useProgress } from "@/lib/drafts/publisher";
+import { afterGoingBack } from "@/lib/navigation/browser-exit";
 import { goBack, goTo } from "@/lib/navigation/go";
 import { DetailsStep } from "@/pages/upload/components/details-step/DetailsStep";
 import { PickStep } from "@/pages/upload/components/pick-step/PickStep";
@@ -23,7 +24,7 @@ export const UploadScreen = ({ draftId }: { draftId: string | undefined }): Reac
     if (!published || !isFocused) return;
     goBack();
     // Only once this screen has gone does the router know which tab the shot belongs in.
-    return () => goTo(shotPath(published));
+    return () => afterGoingBack(() => goTo(shotPath(published)));
   }, [published, isFocused]);
 
   const open = (id: string, at: Step): void => {

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { writeAsMember } from "@/lib/auth/gate";
 import type { Draft } from "@/lib/drafts/drafts";
 import {
@@ -13,8 +13,8 @@ import { useAction } from "@/shared/hooks/useAction";
 import { DraftPicture } from "@/shared/shot/draft-picture/DraftPicture";
 import { Button } from "@/shared/ui/button/Button";
 import { IconButton } from "@/shared/ui/button/IconButton";
-import { ConfirmSheet } from "@/shared/ui/sheet/ConfirmSheet";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
+import { DiscardButton } from "./DiscardButton";
 import { PendingRow } from "./PendingRow";
 
 export const progressNote = ({ stage, fraction }: Progress): string =>
@@ -22,7 +22,6 @@ export const progressNote = ({ stage, fraction }: Progress): string =>
 
 export const DraftRow = ({ draft, onOpen }: { draft: Draft; onOpen: () => void }): ReactNode => {
   const progress = useProgress(draft.id);
-  const [isAsking, setIsAsking] = useState(false);
   const discard = useAction(() => discardDraft(draft));
   const title = draft.details.title.trim() || t("upload.untitled");
   const picture = (
@@ -58,16 +57,7 @@ export const DraftRow = ({ draft, onOpen }: { draft: Draft; onOpen: () => void }
       ) : (
         <Button look="plain" label={t("common.continue")} onPress={onOpen} />
       )}
-      <IconButton icon="trash" label={t("common.delete")} onPress={() => setIsAsking(true)} />
-      {isAsking && (
-        <ConfirmSheet
-          title={t("upload.discardTitle")}
-          message={t("upload.discardMessage")}
-          confirmLabel={t("common.delete")}
-          action={discard}
-          onClose={() => setIsAsking(false)}
-        />
-      )}
+      <DiscardButton action={discard} />
     </PendingRow>
   );
 };

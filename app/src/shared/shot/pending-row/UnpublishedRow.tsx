@@ -5,9 +5,9 @@ import { retryShot } from "@/lib/api/upload/publishing";
 import { t } from "@/lib/i18n/translate";
 import { useWrite } from "@/shared/hooks/useAction";
 import { Button } from "@/shared/ui/button/Button";
-import { IconButton } from "@/shared/ui/button/IconButton";
 import { Bone } from "@/shared/ui/skeleton/Bone";
 import { THUMBNAIL_RATIO } from "@/theme/tokens";
+import { DiscardButton } from "./DiscardButton";
 import { PendingRow } from "./PendingRow";
 
 /** A processing or failed shot whose draft isn't on this device. */
@@ -17,15 +17,13 @@ export const UnpublishedRow = ({
   shot: UnpublishedShot;
 }): ReactNode => {
   const retry = useWrite(() => retryShot(id));
-  const remove = useWrite(async () => {
-    await deleteShot(id);
-  });
+  const remove = useWrite(() => deleteShot(id));
   return (
     <PendingRow
       picture={<Bone aspectRatio={THUMBNAIL_RATIO} />}
       title={title}
       note={t("upload.processing")}
-      problem={remove.problem ?? retry.problem ?? failureReason ?? undefined}
+      problem={retry.problem ?? failureReason ?? undefined}
     >
       {status === "failed" && (
         <Button
@@ -35,7 +33,7 @@ export const UnpublishedRow = ({
           onPress={() => retry.run()}
         />
       )}
-      <IconButton icon="trash" label={t("common.delete")} onPress={() => remove.run()} />
+      <DiscardButton action={remove} />
     </PendingRow>
   );
 };

@@ -1,6 +1,7 @@
 import { useIsFocused } from "expo-router";
 import { type PropsWithChildren, type ReactNode, useEffect, useId } from "react";
 import { Modal } from "react-native";
+import { useBrowserBack } from "@/lib/navigation/browser-exit";
 import { Column } from "@/shared/ui/layout/Column";
 import { ToastHost } from "@/shared/ui/toast/ToastHost";
 
@@ -15,6 +16,7 @@ export const isOverlayOpen = (): boolean => openIds.size > 0;
 export const Overlay = ({ label, onClose, children }: Props): ReactNode => {
   const id = useId();
   const isOpen = useIsFocused();
+  useBrowserBack(isOpen, onClose);
 
   useEffect(() => {
     if (isOpen) openIds.add(id);

@@ -1,6 +1,9 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import type { User } from "@/lib/api/generated/types.gen";
+import { t } from "@/lib/i18n/translate";
+import { goBack } from "@/lib/navigation/go";
+import { useIsFirstInStack } from "@/lib/navigation/useIsFirstInStack";
 import { ProfileButtons } from "@/pages/profile/components/profile-buttons/ProfileButtons";
 import { ProfileTabs } from "@/pages/profile/components/profile-tabs/ProfileTabs";
 import { ProfileTools } from "@/pages/profile/components/profile-tools/ProfileTools";
@@ -8,6 +11,7 @@ import { ProfileWork } from "@/pages/profile/components/profile-work/ProfileWork
 import type { ProfileView } from "@/pages/profile/profile-view";
 import { ProfileAbout } from "@/shared/designer/profile-about/ProfileAbout";
 import { ProfileIntro } from "@/shared/designer/profile-intro/ProfileIntro";
+import { IconButton } from "@/shared/ui/button/IconButton";
 import { Column } from "@/shared/ui/layout/Column";
 import { Row } from "@/shared/ui/layout/Row";
 import { SIZE, SPACE } from "@/theme/tokens";
@@ -15,6 +19,7 @@ import { useLayout } from "@/theme/useLayout";
 
 export const WideProfile = ({ user, view }: { user: User; view: ProfileView }): ReactNode => {
   const { width, gutter } = useLayout();
+  const isFirst = useIsFirstInStack();
   const tab = view.tab === "buckets" ? "buckets" : "shots";
   const sideWidth = gutter + SIZE.sidebar + SPACE.lg;
   const endMargin = gutter - SPACE.xxl;
@@ -29,6 +34,9 @@ export const WideProfile = ({ user, view }: { user: User; view: ProfileView }): 
           <View>
             <ProfileIntro user={user} isRoomy />
             <Row gap="xxs" style={styles.tools}>
+              {!isFirst && (
+                <IconButton icon="arrowLeft" label={t("common.back")} onPress={goBack} />
+              )}
               <ProfileTools user={user} category={view.category} />
             </Row>
             <ProfileButtons user={user} />

@@ -1,6 +1,6 @@
 import { groundOf } from "@tackwall/contract/palette";
 import { Image } from "expo-image";
-import { type ReactNode, Suspense, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Media } from "@/lib/api/generated/types.gen";
@@ -48,25 +48,23 @@ export const ZoomViewer = ({
         }}
       >
         <TopBar exit="close" onExit={onClose} />
-        <Suspense>
-          <Gestures.PanZoom stage={stage} label={label}>
-            <View style={[StyleSheet.absoluteFill, { backgroundColor: groundOf(media) }]} />
-            {!isSharp && (
-              <Image
-                source={media.lightUrl ?? media.url}
-                accessibilityLabel=""
-                style={StyleSheet.absoluteFill}
-              />
-            )}
+        <Gestures.PanZoom stage={stage} label={label}>
+          <View style={[StyleSheet.absoluteFill, { backgroundColor: groundOf(media) }]} />
+          {!isSharp && (
             <Image
-              source={media.url}
-              allowDownscaling={media.width * media.height > SHARP_PIXELS}
+              source={media.lightUrl ?? media.url}
               accessibilityLabel=""
-              onDisplay={() => setIsSharp(true)}
               style={StyleSheet.absoluteFill}
             />
-          </Gestures.PanZoom>
-        </Suspense>
+          )}
+          <Image
+            source={media.url}
+            allowDownscaling={media.width * media.height > SHARP_PIXELS}
+            accessibilityLabel=""
+            onDisplay={() => setIsSharp(true)}
+            style={StyleSheet.absoluteFill}
+          />
+        </Gestures.PanZoom>
       </Column>
     </Overlay>
   );

@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import { type ReactNode, Suspense, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { saveAvatar } from "@/lib/api/account";
 import { t } from "@/lib/i18n/translate";
@@ -37,20 +37,18 @@ export const CropSheet = ({
       }
     >
       <View style={styles.stage}>
-        <Suspense>
-          <Gestures.PanZoom
-            stage={cropStage(picture, SIDE)}
-            label={t("studio.cropHint")}
-            onRest={setZoom}
-          >
-            <Image
-              source={file.uri}
-              allowDownscaling={false}
-              accessibilityLabel=""
-              style={StyleSheet.absoluteFill}
-            />
-          </Gestures.PanZoom>
-        </Suspense>
+        <Gestures.PanZoom
+          stage={cropStage(picture, SIDE)}
+          label={t("studio.cropHint")}
+          onRest={setZoom}
+        >
+          <Image
+            source={file.uri}
+            allowDownscaling={false}
+            accessibilityLabel=""
+            style={StyleSheet.absoluteFill}
+          />
+        </Gestures.PanZoom>
         <View style={styles.mask}>
           <View style={styles.ring} />
         </View>

@@ -1,5 +1,0 @@
-import { PanZoom } from "./PanZoom";
-import { SortableRows } from "./SortableRows";
-
-/** The pieces built on Reanimated and Gesture Handler, which the web loads only when one is shown. */
-export const Gestures = { PanZoom, SortableRows };
