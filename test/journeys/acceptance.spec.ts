@@ -226,7 +226,12 @@ test("Acceptance 10: a follow shows in Activity with a badge, which opening it c
   await expect(navLink(page, "Activity").getByRole("img")).toBeHidden();
   expect(await followed.call("countUnread")).toEqual({ unreadCount: 0 });
 
-  await link(page, /^Kiln followed you New/).tap();
+  await expect(link(page, /^Kiln followed you New/)).toBeVisible();
+
+  await (await site.member({ displayName: "Fern" })).call("followUser", about(followed));
+  await page.clock.fastForward("00:31");
+  await expect(link(page, /^Fern followed you New/)).toBeVisible();
+  await link(page, /^Kiln followed you/).tap();
   await expect(heading(page, "Kiln")).toBeVisible();
 });
 

@@ -37,7 +37,7 @@ test("Google, Apple and GitHub each sign in to the account of their address", as
   site,
 }) => {
   const { email } = await site.member({ displayName: "Kiln" });
-  await visit(page, "/");
+  await visit(page, "/search?q=rivals");
   for (const provider of ["Google", "Apple", "GitHub"]) {
     await navLink(page, "Profile").tap();
     await throughProvider(page, provider, (popup) => consent(popup, email));
@@ -46,7 +46,7 @@ test("Google, Apple and GitHub each sign in to the account of their address", as
     await button(page, "Sign out").tap();
     await expect(button(page, "Popular")).toBeVisible();
   }
-  await page.waitForFunction((address) => !JSON.stringify(localStorage).includes(address), email);
+  await page.waitForFunction(() => !/@studio\.example|rivals/.test(JSON.stringify(localStorage)));
   expect((await page.request.post("/api/auth/refresh", { data: {} })).status()).toBe(401);
 });
 

@@ -4,11 +4,14 @@ import { useAccount } from "@/lib/auth/session";
 import { resumePublishing } from "@/lib/drafts/publisher";
 import { launch } from "@/lib/launch";
 import { AppRoot } from "@/shared/navigation/AppRoot";
+import { CrashScreen } from "@/shared/navigation/CrashScreen";
 import { ScreenStack } from "@/shared/navigation/ScreenStack";
 import { ToastHost } from "@/shared/ui/toast/ToastHost";
 import { AppTheme } from "@/theme/AppTheme";
 
 export const unstable_settings = { anchor: "(tabs)" };
+
+export const ErrorBoundary = CrashScreen;
 
 void SplashScreen.preventAutoHideAsync();
 const launched = launch();

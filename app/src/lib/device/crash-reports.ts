@@ -15,3 +15,11 @@ export const startCrashReports = (): void => {
     // It reads its device id from the secure store, which a locked or faulty keystore refuses.
   }
 };
+
+/** An error that took the whole screen down counts as unhandled, though a boundary caught it. */
+export const reportCrash = (error: Error): void => {
+  if (!Bugsnag.isStarted()) return;
+  Bugsnag.notify(error, (event) => {
+    event.unhandled = true;
+  });
+};

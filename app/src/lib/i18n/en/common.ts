@@ -40,4 +40,6 @@ export const common = {
   look_right: "Look right",
   look_up: "Look up",
   look_down: "Look down",
+  crashed: "Something went wrong",
+  draftsSafe: "Your drafts are safe.",
 } as const;
