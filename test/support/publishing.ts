@@ -1,4 +1,3 @@
-import { setTimeout } from "node:timers/promises";
 import type { MediaPurpose } from "@tackwall/contract/media-rules";
 import type {
   PublishedShot,
@@ -45,9 +44,9 @@ export const shotBody = (
 export const settled = async (member: Client, { id }: { id: string }): Promise<Shot> => {
   const signal = AbortSignal.timeout(SETTLE_MS);
   for (;;) {
-    const shot = await member.call("getShot", { params: { id } });
+    const shot = await member.call("getShot", { params: { id }, query: { wait: "true" } });
     if (shot.status !== "processing") return shot;
-    await setTimeout(20, undefined, { signal });
+    signal.throwIfAborted();
   }
 };
 

@@ -23,6 +23,11 @@ export const shotEndpoints = {
     summary: "One shot",
     access: "visitor",
     params: IdParams,
+    query: z.object({
+      wait: queryParam(z.enum(["true", "false"])).describe(
+        "While the shot is processing, wait up to five seconds for it to settle.",
+      ),
+    }),
     reply: Shot,
   },
   updateShot: {

@@ -14,6 +14,8 @@ export type Signals = {
   /** Tells every process, this one included. Inside a transaction, once that commits. */
   signal: (topic: Topic, id: string) => Promise<void>;
   onSignal: (topic: Topic, handle: (id: string) => void) => void;
+  /** Resolves at the next such signal, or when the time is up. */
+  nextSignal: (topic: Topic, id: string, timeoutMs: number) => Promise<unknown>;
   /** The `performance.now()` since which no signal was missed: now, while none can be heard. */
   hearingSince: () => number;
   /** Resolves once every signal that was sent before the call has been handled here. */
@@ -43,6 +45,16 @@ export const createSignals = (
       if (listener) await query("SELECT pg_notify($1, $2)", [CHANNEL, `${self} ${topic} ${id}`]);
     },
     onSignal: (topic, handle) => void emitter.on(topic, handle),
+    nextSignal: (topic, id, timeoutMs) =>
+      new Promise((resolve) => {
+        const hear = (heardId: string): void => {
+          if (heardId !== id) return;
+          clearTimeout(timer);
+          resolve(emitter.off(topic, hear));
+        };
+        const timer = setTimeout(hear, timeoutMs, id).unref();
+        emitter.on(topic, hear);
+      }),
     hearingSince: () => listener?.hearingSince() ?? 0,
     catchUp: () => listener?.catchUp() ?? Promise.resolve(),
     stopListening: async () => listener?.stop(),

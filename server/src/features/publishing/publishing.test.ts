@@ -1,6 +1,7 @@
 import { MEGABYTE } from "@tackwall/contract/limits";
 import { MEDIA_PROBLEMS } from "@tackwall/contract/media-rules";
 import { beforeEach, describe, expect, test } from "vitest";
+import { about, addShot } from "#test/support/community";
 import { mediaCase } from "#test/support/media-case";
 import type { TestMember } from "#test/support/people";
 import {
@@ -185,4 +186,14 @@ test("a deleted account leaves no files", async () => {
   await ana.call("deleteMe", { body: { confirm: ana.username } });
   for (const mediaId of [avatar, unused, ...shots.map((shot) => shot.mediaId)])
     await expectNoFiles(mediaId);
+});
+
+test("asking with `wait` is answered when the shot settles", async () => {
+  const shot = await addShot(site, ana, { status: "processing", publishedAt: null });
+  const reply = ana.call("getShot", about(shot, { query: { wait: "true" } }));
+  expect(await ana.call("getShot", about(shot))).toMatchObject({ status: "processing" });
+
+  await shot.update({ status: "published", publishedAt: new Date() });
+  await site.context.db.signal("member", ana.id);
+  expect(await reply).toMatchObject({ status: "published" });
 });

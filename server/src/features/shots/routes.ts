@@ -1,10 +1,14 @@
 import { API } from "@tackwall/contract/api";
 import type { Context } from "#server/context";
 import { type Route, route } from "#server/http/route";
-import { deleteShot, listUnpublishedShots, readShot, updateShot } from "./service";
+import { awaitShot, deleteShot, listUnpublishedShots, readShot, updateShot } from "./service";
 
 export const shotRoutes = (context: Context): Route[] => [
-  route(API.getShot, ({ viewer, params }) => readShot(context, viewer?.id, params.id)),
+  route(API.getShot, ({ viewer, params, query }) =>
+    viewer && query.wait === "true"
+      ? awaitShot(context, viewer.id, params.id)
+      : readShot(context, viewer?.id, params.id),
+  ),
   route(API.updateShot, ({ viewer, params, body }) =>
     updateShot(context, viewer.id, params.id, body),
   ),

@@ -49,6 +49,21 @@ export const readShot = async (
   return presentShot(settings.siteUrl, row);
 };
 
+const LONGEST_WAIT_MS = 5000;
+
+/** Holds the reply about a processing shot until something of its owner's changes, as when it settles. */
+export const awaitShot = async (
+  context: Context,
+  viewerId: string,
+  shotId: string,
+): Promise<Shot> => {
+  const changed = context.db.nextSignal("member", viewerId, LONGEST_WAIT_MS);
+  const shot = await readShot(context, viewerId, shotId);
+  if (shot.status !== "processing") return shot;
+  await changed;
+  return readShot(context, viewerId, shotId);
+};
+
 export const listUnpublishedShots = async (
   context: Context,
   ownerId: string,

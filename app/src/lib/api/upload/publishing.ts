@@ -7,8 +7,6 @@ import type { ShotDetails } from "@/lib/api/shots";
 import { PROCESSING_POLL_MS } from "@/lib/api/shots";
 import { t } from "@/lib/i18n/translate";
 
-const FIRST_POLL_MS = 120;
-
 const PATIENCE_MS = 10 * 60_000;
 
 export const createShot = async (
@@ -47,17 +45,14 @@ export const resumeShot = async (
 const reloadMyWork = (): Promise<void> =>
   reload(["feed", "recent"], ["designerShots"], ["profile"], ["me"]);
 
-/** Asks often at first, since a picture takes a moment, and less often while a video is encoded. */
 export const untilPublished = async (
   created: Shot,
   signal: AbortSignal,
 ): Promise<PublishedShot> => {
   let shot = created;
-  for (let waited = 0; shot.status === "processing" && waited < PATIENCE_MS; ) {
-    const pause = Math.min(PROCESSING_POLL_MS, Math.max(FIRST_POLL_MS, waited / 25));
-    await new Promise((resolve) => setTimeout(resolve, pause));
-    waited += pause;
-    shot = (await api.getShot({ signal, path: { id: shot.id } })).data;
+  const deadline = Date.now() + PATIENCE_MS;
+  while (shot.status === "processing" && Date.now() < deadline) {
+    shot = (await api.getShot({ signal, path: { id: shot.id }, query: { wait: "true" } })).data;
   }
   if (shot.status !== "published") throw new Error(shot.failureReason ?? t("upload.slow"));
   queryClient.setQueryData(["shot", shot.id], shot);
