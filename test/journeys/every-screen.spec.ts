@@ -69,6 +69,7 @@ const inspectSheet = async (page: Page, opener: string) => {
   await expect(sheet(page)).toBeVisible();
   await inspect(page, opener);
   await page.keyboard.press("Escape");
+  await expect(sheet(page)).toBeHidden();
 };
 
 const furnish = async (site: TestSite) => {
@@ -144,6 +145,8 @@ test("axe finds nothing on a member's screens", async ({ page, site, signInAs })
   await chooseFile(page, mediaCase("plain.jpg"), "Add photo");
   await expect(button(page, "Zoom in")).toBeVisible();
   await inspect(page, "crop");
+  await button(sheet(page), "Close").click();
+  await expect(sheet(page)).toBeHidden();
   await page.goBack();
   for (const name of ["Arrange", "Enquiries"]) {
     await enter(name);

@@ -71,6 +71,7 @@ test("a slow read from before the tap doesn't undo it", async () => {
 });
 
 test("a wish doesn't pass to the next account", async () => {
+  useSession.setState({ account: { id: "first", username: "first" } });
   const like = newLike();
   void wish(like, true);
   useSession.setState({ account: { id: "other", username: "other" } });
