@@ -1,5 +1,5 @@
 import { expect, type Page } from "@playwright/test";
-import { addShot } from "#test/support/community";
+import { about, addManyShots, addShot } from "#test/support/community";
 import { test } from "#test/support/journey";
 import { mediaCase } from "#test/support/media-case";
 import {
@@ -123,4 +123,22 @@ test("Settings switches notifications through the gateway, and deletes the accou
   await button(page, "Delete my account").tap();
   await expect(text(page, "The wall is still bare")).toBeVisible();
   expect((await member.request("getMe")).status).toBe(401);
+});
+
+test("the badge stops at 99+, and opening Activity reads only the events that it shows", async ({
+  page,
+  site,
+  signInAs,
+}) => {
+  const [designer, fan] = [await site.member(), await site.member()];
+  for (const id of await addManyShots(site, designer, 100))
+    await fan.call("likeShot", about({ id }));
+  await signInAs(designer);
+  await visit(page, "/search");
+  const badge = navLink(page, "Activity").getByRole("img");
+  await expect(badge).toHaveText("99+");
+
+  await navLink(page, "Activity").tap();
+  // One page, or two where the next is fetched ahead.
+  await expect(badge).toHaveText(/^(76|52)$/);
 });

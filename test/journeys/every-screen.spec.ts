@@ -15,6 +15,7 @@ import {
   navLink,
   profileTab,
   sheet,
+  signInOnScreen,
   text,
   visit,
 } from "#test/support/screens";
@@ -126,6 +127,15 @@ test("axe finds nothing on a visitor's screens, and a full header leaves room fo
     await expect(page).not.toHaveURL(before);
     await inspect(page, name);
   }
+
+  await signInOnScreen(page, site, "new@studio.example");
+  await field(page, "Username").fill("newcomer");
+  await inspect(page, "username");
+  await button(page, "Continue").click();
+  await expect(link(page, "Add a photo")).toBeVisible();
+  await inspect(page, "new-profile");
+  await navLink(page, "Home").click();
+  await inspectSheet(page, "Report shot");
 });
 
 test("axe finds nothing on a member's screens", async ({ page, site, signInAs }) => {
@@ -198,5 +208,10 @@ test.describe("on a desktop", () => {
     await expect(page.getByRole("tab")).toHaveCount(2);
     await expect(heading(page, "About")).toBeVisible();
     await inspect(page, "profile");
+
+    await navLink(page, "Search").click();
+    await navLink(page, "Tackwall").click();
+    await expect(button(page, "Popular")).toBeVisible();
+    await expect(page).toHaveURL("/");
   });
 });

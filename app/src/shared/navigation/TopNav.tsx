@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { useIsMember } from "@/lib/auth/session";
@@ -44,7 +43,11 @@ export const TopNav = (tabs: BottomTabBarProps): ReactNode => {
       ]}
     >
       <Row isGrowing gap="xl">
-        <Touchable href="/" onPress={() => router.navigate("/")} style={styles.link}>
+        <Touchable
+          href="/"
+          onPress={() => tabs.navigation.navigate("(home)", { screen: "index", pop: true })}
+          style={styles.link}
+        >
           <Wordmark />
         </Touchable>
         {linkTo("home")}

@@ -1,7 +1,7 @@
 import { FIELDS } from "@tackwall/contract/fields";
 import { REPORT_REASONS } from "@tackwall/contract/vocabulary";
 import type { ReactNode } from "react";
-import { useController, useForm } from "react-hook-form";
+import { useController, useForm, useWatch } from "react-hook-form";
 import type { NewReport } from "@/lib/api/generated/types.gen";
 import { type ReportTarget, sendReport } from "@/lib/api/safety";
 import { t } from "@/lib/i18n/translate";
@@ -37,6 +37,7 @@ export const ReportSheet = ({
     <Sheet
       title={t(`safety.report_${target.kind}`)}
       onClose={onClose}
+      holdsText={useWatch({ control, name: "note" }) !== ""}
       footer={
         <SubmitButton
           action={send}

@@ -11,10 +11,16 @@ import { themedStyles } from "@/theme/scheme";
 import { BORDER, FIXED_COLORS, RADIUS, SIZE, SPACE } from "@/theme/tokens";
 import { useLayout } from "@/theme/useLayout";
 
-type Props = PropsWithChildren<{ title: string; onClose: () => void; footer?: ReactNode }>;
+type Props = PropsWithChildren<{
+  title: string;
+  onClose: () => void;
+  footer?: ReactNode;
+  /** A stray tap beside the sheet mustn't drop what was typed in it. */
+  holdsText?: boolean;
+}>;
 
 /** A panel over the screen: from the bottom on a phone, centred on a desktop. */
-export const Sheet = ({ title, onClose, footer, children }: Props): ReactNode => {
+export const Sheet = ({ title, onClose, footer, holdsText, children }: Props): ReactNode => {
   const styles = useStyles();
   const { isWide } = useLayout();
   const { top, bottom } = useSafeAreaInsets();
@@ -27,7 +33,7 @@ export const Sheet = ({ title, onClose, footer, children }: Props): ReactNode =>
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={holdsText ? undefined : onClose}
         />
         <View
           style={[

@@ -29,21 +29,23 @@ export const AvatarEditor = ({ me }: { me: Me }): ReactNode => {
             isBusy={picker.isBusy}
             onPress={() => picker.pick("photos")}
           />
-          {hasCamera() && (
-            <IconButton
-              icon="camera"
-              label={t("upload.takePhoto")}
-              onPress={() => picker.pick("camera")}
-            />
-          )}
-          {me.avatarUrl !== null && (
-            <IconButton
-              icon="trash"
-              label={t("studio.removePhoto")}
-              isDisabled={remove.isBusy}
-              onPress={() => remove.run()}
-            />
-          )}
+          <Row gap="xxs">
+            {hasCamera() && (
+              <IconButton
+                icon="camera"
+                label={t("upload.takePhoto")}
+                onPress={() => picker.pick("camera")}
+              />
+            )}
+            {me.avatarUrl !== null && (
+              <IconButton
+                icon="trash"
+                label={t("studio.removePhoto")}
+                isDisabled={remove.isBusy}
+                onPress={() => remove.run()}
+              />
+            )}
+          </Row>
         </Row>
       </Row>
       <PickerProblem picker={picker} />
