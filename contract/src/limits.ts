@@ -9,6 +9,7 @@ export const LIMITS = {
   searchMinLength: 2,
   recentQueries: 10,
   codeLength: 6,
+  codeMinutes: 10,
 } as const;
 
 /** Limits that an operator can change through settings. */

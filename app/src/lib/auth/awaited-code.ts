@@ -1,6 +1,7 @@
+import { LIMITS } from "@tackwall/contract/limits";
 import { deviceStore } from "@/lib/storage/device-store";
 
-const CODE_LIFE_MS = 10 * 60_000;
+const CODE_LIFE_MS = LIMITS.codeMinutes * 60_000;
 
 // A phone may drop the page while its owner is in the mail app. The code that they fetch must still work.
 const awaitedCode = deviceStore<{ email?: string; until: number }>("tackwall.code", { until: 0 });

@@ -1,7 +1,5 @@
+import { PROFILE_TABS, type ProfileTab } from "@tackwall/contract/profile";
 import { CATEGORIES, type Category, oneOf } from "@tackwall/contract/vocabulary";
-
-export const PROFILE_TABS = ["shots", "buckets", "about"] as const;
-export type ProfileTab = (typeof PROFILE_TABS)[number];
 
 /** The part of a profile that its address names. */
 export type ProfileView = { tab: ProfileTab; category?: Category };

@@ -7,8 +7,6 @@ import { isRecipientRefused, type Mail } from "#server/mail/mailer";
 import { keyedHash } from "#server/secrets";
 import { MINUTE, secondsFromNow } from "#server/time";
 
-const CODE_MINUTES = 10;
-
 const hashOf = ({ settings }: Context, email: string, code: string): string =>
   keyedHash(settings, "sign-in-code", `${email} ${code}`);
 
@@ -17,7 +15,7 @@ const codeMail = (to: string, code: string): Mail => ({
   subject: `${code} is your Tackwall code`,
   ...composeMail("Your sign-in code", [
     ["code", code],
-    ["text", `Enter it in Tackwall within ${CODE_MINUTES} minutes. It works once.`],
+    ["text", `Enter it in Tackwall within ${LIMITS.codeMinutes} minutes. It works once.`],
     ["note", "If you didn't ask for it, ignore this mail. Don't give the code to anyone."],
   ]),
 });
@@ -36,7 +34,7 @@ export const sendCode = async (context: Context, email: string, network: string)
     email,
     codeHash,
     tries: 0,
-    expiresAt: secondsFromNow(CODE_MINUTES * MINUTE),
+    expiresAt: secondsFromNow(LIMITS.codeMinutes * MINUTE),
   });
   try {
     await mailer.send(codeMail(email, code));

@@ -1,9 +1,9 @@
 import type { FlashListRef } from "@shopify/flash-list";
+import type { ProfileTab } from "@tackwall/contract/profile";
 import { useScrollToTop } from "expo-router";
 import { useLayoutEffect, useRef, useState } from "react";
 import type { LayoutChangeEvent } from "react-native";
 import type { ProfileItem } from "@/pages/profile/components/profile-work/ProfileWork";
-import type { ProfileTab } from "@/pages/profile/profile-view";
 import type { PagedListProps } from "@/shared/paged-list/PagedList";
 import { SPACE } from "@/theme/tokens";
 

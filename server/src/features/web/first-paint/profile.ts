@@ -1,6 +1,7 @@
 import type { ProfileData } from "@tackwall/contract/first-paint";
 import { formatCount, isLongName } from "@tackwall/contract/format";
 import { profilePath } from "@tackwall/contract/links";
+import { invitesEnquiries, PROFILE_TABS } from "@tackwall/contract/profile";
 import type { User } from "@tackwall/contract/schemas/user";
 import { oneOf } from "@tackwall/contract/vocabulary";
 import { WORDING } from "@tackwall/contract/wording";
@@ -19,7 +20,6 @@ import {
 } from "./parts";
 import { pluralOf } from "./words";
 
-const TABS = ["shots", "buckets", "about"] as const;
 const { profile: words } = WORDING;
 
 const TOOLS = [iconButton("share", words.share), iconButton("more", WORDING.common.more)];
@@ -27,14 +27,14 @@ const TOOLS = [iconButton("share", words.share), iconButton("more", WORDING.comm
 const figure = (noun: "shots" | "followers" | "following", count: number): Html =>
   html`<span><span class="text">${formatCount(count)} </span>${WORDING.count[`${noun}_${pluralOf(count)}`]}</span>`;
 
-const buttons = ({ acceptsEnquiries, availableForHire, displayName }: User): Html[] => {
-  const isForHire = acceptsEnquiries && availableForHire;
+const buttons = (user: User): Html[] => {
+  const isForHire = invitesEnquiries(user);
   const follow = button({
     label: words.follow,
-    name: `${words.follow} ${displayName}`,
+    name: `${words.follow} ${user.displayName}`,
     isMain: !isForHire,
   });
-  if (!acceptsEnquiries) return [follow];
+  if (!user.acceptsEnquiries) return [follow];
   const enquire = button({ label: WORDING.enquiry.title, icon: "mail", isMain: isForHire });
   return isForHire ? [enquire, follow] : [follow, enquire];
 };
@@ -65,7 +65,7 @@ const intro = (user: User): Html => html`
 
 const tabs = (user: User, current: string): Html[] => {
   const counts = { shots: user.shotsCount, buckets: user.bucketsCount };
-  return TABS.map((tab) => {
+  return PROFILE_TABS.map((tab) => {
     const count =
       tab !== "about" && html`<span class="mono faint">${formatCount(counts[tab])}</span>`;
     return html`<button class="row strong ${!count && "narrow"}" role="tab" aria-selected="${String(tab === current)}">${words[`tab_${tab}`]}${count}</button>`;
@@ -91,7 +91,7 @@ ${shots.items.length > 0 ? grid(shots.items, category ?? "all") : notice(emptyNo
 
 /** Buckets and About are left to the app, which adds them without moving anything. */
 export const paintProfile = (data: ProfileData, wantedTab: unknown): Html => {
-  const tab = oneOf(TABS, wantedTab) ?? "shots";
+  const tab = oneOf(PROFILE_TABS, wantedTab) ?? "shots";
   return frame(
     "profile",
     html`

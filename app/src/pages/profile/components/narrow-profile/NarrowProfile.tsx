@@ -1,3 +1,4 @@
+import { PROFILE_TABS } from "@tackwall/contract/profile";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { User } from "@/lib/api/generated/types.gen";
@@ -6,7 +7,7 @@ import { ProfileTabs } from "@/pages/profile/components/profile-tabs/ProfileTabs
 import { ProfileTools } from "@/pages/profile/components/profile-tools/ProfileTools";
 import { ProfileWork } from "@/pages/profile/components/profile-work/ProfileWork";
 import { useProfileScroll } from "@/pages/profile/hooks/useProfileScroll";
-import { PROFILE_TABS, type ProfileView } from "@/pages/profile/profile-view";
+import type { ProfileView } from "@/pages/profile/profile-view";
 import { Handle } from "@/shared/designer/handle/Handle";
 import { ProfileIntro } from "@/shared/designer/profile-intro/ProfileIntro";
 import { Column } from "@/shared/ui/layout/Column";

@@ -1,3 +1,4 @@
+import { invitesEnquiries } from "@tackwall/contract/profile";
 import type { ReactNode } from "react";
 import type { User } from "@/lib/api/generated/types.gen";
 import { setBlocked } from "@/lib/api/safety";
@@ -31,7 +32,7 @@ export const ProfileButtons = ({ user }: { user: User }): ReactNode => {
       />
     );
 
-  const isForHire = user.acceptsEnquiries && user.availableForHire;
+  const isForHire = invitesEnquiries(user);
   const buttons = [
     user.acceptsEnquiries && <GetInTouch key="enquire" designer={user} isMain={isForHire} />,
     <FollowButton key="follow" designer={user} isMain={!isForHire} isGrowing />,

@@ -1,9 +1,9 @@
 import { formatCount } from "@tackwall/contract/format";
+import type { ProfileTab } from "@tackwall/contract/profile";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import type { User } from "@/lib/api/generated/types.gen";
 import { t } from "@/lib/i18n/translate";
-import type { ProfileTab } from "@/pages/profile/profile-view";
 import { Row } from "@/shared/ui/layout/Row";
 import { Text } from "@/shared/ui/text/Text";
 import { Touchable } from "@/shared/ui/touchable/Touchable";

@@ -1,4 +1,5 @@
 import { FIELDS } from "@tackwall/contract/fields";
+import { invitesEnquiries } from "@tackwall/contract/profile";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Me, User } from "@/lib/api/generated/types.gen";
@@ -32,7 +33,7 @@ export const ProfilePreview = ({
     links: values.links.filter((link) => !FIELDS.link.problem(link)),
     availability: { ...me.availability, ...values.availability },
   };
-  const isForHire = user.acceptsEnquiries && user.availableForHire;
+  const isForHire = invitesEnquiries(user);
   const explain = (): void => showToast(t("studio.onlyPreview"));
 
   return (
