@@ -10,6 +10,8 @@ export const LIMITS = {
   recentQueries: 10,
   codeLength: 6,
   codeMinutes: 10,
+  shotReadWaitSeconds: 5,
+  shotWriteWaitSeconds: 2,
 } as const;
 
 /** Limits that an operator can change through settings. */

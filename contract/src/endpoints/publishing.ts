@@ -1,7 +1,14 @@
 import type { Endpoints } from "@tackwall/contract/endpoint";
+import { LIMITS } from "@tackwall/contract/limits";
 import { MEDIA_PURPOSES } from "@tackwall/contract/media-rules";
 import { Count, Id, IdParams, PageQuery, pageOf } from "@tackwall/contract/schemas/common";
-import { Shot, ShotDetails, UnpublishedShot, UploadTarget } from "@tackwall/contract/schemas/shot";
+import {
+  Shot,
+  ShotDetails,
+  UnpublishedShot,
+  UploadTarget,
+  waitQuery,
+} from "@tackwall/contract/schemas/shot";
 import { z } from "zod";
 
 export const publishingEndpoints = {
@@ -30,6 +37,7 @@ export const publishingEndpoints = {
     path: "/shots",
     summary: "Publish an uploaded file; the same mediaId always gives the same shot",
     access: "member",
+    query: waitQuery(LIMITS.shotWriteWaitSeconds),
     body: ShotDetails.extend({ mediaId: Id }),
     reply: Shot,
     status: 201,
@@ -40,6 +48,7 @@ export const publishingEndpoints = {
     summary: "Process a failed shot again, with a new file if one is named",
     access: "member",
     params: IdParams,
+    query: waitQuery(LIMITS.shotWriteWaitSeconds),
     body: z.object({ mediaId: Id.optional() }),
     reply: Shot,
   },

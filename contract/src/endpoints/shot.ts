@@ -1,6 +1,7 @@
 import type { Endpoints } from "@tackwall/contract/endpoint";
+import { LIMITS } from "@tackwall/contract/limits";
 import { CategoryFilter, IdParams, PageQuery, queryParam } from "@tackwall/contract/schemas/common";
-import { Shot, ShotDetails, ShotPage } from "@tackwall/contract/schemas/shot";
+import { Shot, ShotDetails, ShotPage, waitQuery } from "@tackwall/contract/schemas/shot";
 import { FEEDS, TIME_WINDOWS } from "@tackwall/contract/vocabulary";
 import { z } from "zod";
 
@@ -23,11 +24,7 @@ export const shotEndpoints = {
     summary: "One shot",
     access: "visitor",
     params: IdParams,
-    query: z.object({
-      wait: queryParam(z.enum(["true", "false"])).describe(
-        "While the shot is processing, wait up to five seconds for it to settle.",
-      ),
-    }),
+    query: waitQuery(LIMITS.shotReadWaitSeconds),
     reply: Shot,
   },
   updateShot: {

@@ -1,7 +1,7 @@
 import { FIELDS } from "@tackwall/contract/fields";
 import { BACKDROPS, MEDIA_KINDS } from "@tackwall/contract/vocabulary";
 import { z } from "zod";
-import { Category, Count, Id, listInput, pageOf, Timestamp, textInput } from "./common";
+import { Category, Count, Id, listInput, pageOf, queryParam, Timestamp, textInput } from "./common";
 import { Byline, Designer } from "./user";
 
 export const CardMedia = z
@@ -107,3 +107,12 @@ export const UploadTarget = z
     description: "Takes the raw bytes, with these headers and no token.",
   });
 export type UploadTarget = z.output<typeof UploadTarget>;
+
+const Wait = queryParam(z.enum(["true", "false"]));
+
+export const waitQuery = (seconds: number): z.ZodObject<{ wait: typeof Wait }> =>
+  z.object({
+    wait: Wait.describe(
+      `While the shot is processing, wait up to ${seconds} seconds for it to settle.`,
+    ),
+  });

@@ -44,6 +44,7 @@ const uploadAfresh = async (
     signal,
     onProgress: (fraction) => report(id, { stage: "uploading", fraction }),
   });
+  report(id, { stage: "processing", fraction: 1 });
   return createShot(mediaId, details, signal);
 };
 

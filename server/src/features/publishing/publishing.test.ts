@@ -197,3 +197,21 @@ test("asking with `wait` is answered when the shot settles", async () => {
   await site.context.db.signal("member", ana.id);
   expect(await reply).toMatchObject({ status: "published" });
 });
+
+test("publishing or retrying with `wait` is answered with the outcome", async () => {
+  const query = { wait: "true" };
+  const body = shotBody(await uploadFile(ana, BROKEN));
+  const shot = await ana.call("createShot", { query, body });
+  expect(shot).toMatchObject({ status: "failed", failureReason: MEDIA_PROBLEMS.damaged });
+
+  const mediaId = await uploadFile(ana, GOOD);
+  const retried = await ana.call("retryShot", about(shot, { query, body: { mediaId } }));
+  expect(retried).toMatchObject({ id: shot.id, status: "published" });
+});
+
+test("a wait that runs out gives the shot as it is, and holds nothing up meanwhile", async () => {
+  const shot = await addShot(site, ana, { status: "processing", publishedAt: null });
+  const reply = ana.call("retryShot", about(shot, { query: { wait: "true" }, body: {} }));
+  await ana.call("updateShot", about(shot, { body: { title: "Second thoughts" } }));
+  expect(await reply).toMatchObject({ status: "processing", title: "Second thoughts" });
+});

@@ -1,11 +1,14 @@
 import { API } from "@tackwall/contract/api";
+import { LIMITS } from "@tackwall/contract/limits";
 import type { Request, RequestHandler } from "express";
 import type { Context } from "#server/context";
+import { awaitShot } from "#server/features/shots/service";
 import { type Route, rawRoute, route } from "#server/http/route";
 import { receiveUpload } from "./receive-upload";
 import { createShot, discardMedia, retryShot } from "./service";
 import { createMedia, UPLOADS_PATH } from "./uploads";
 
+const WAIT_SECONDS = LIMITS.shotWriteWaitSeconds;
 const STALL_MS = 60_000;
 const LINGER_MS = 1000;
 
@@ -38,8 +41,12 @@ export const publishingRoutes = (context: Context): Route[] => [
   route(API.createMedia, ({ viewer, body }) => createMedia(context, viewer.id, body)),
   rawRoute("put", `${UPLOADS_PATH}/:id/:signature`, takeUpload(context)),
   route(API.discardMedia, ({ viewer, params }) => discardMedia(context, viewer.id, params.id)),
-  route(API.createShot, ({ viewer, body }) => createShot(context, viewer.id, body)),
-  route(API.retryShot, ({ viewer, params, body }) =>
-    retryShot(context, viewer.id, params.id, body.mediaId),
-  ),
+  route(API.createShot, async ({ viewer, query, body }) => {
+    const shotId = await createShot(context, viewer.id, body);
+    return awaitShot(context, viewer.id, shotId, { ...query, seconds: WAIT_SECONDS });
+  }),
+  route(API.retryShot, async ({ viewer, params, query, body }) => {
+    await retryShot(context, viewer.id, params.id, body.mediaId);
+    return awaitShot(context, viewer.id, params.id, { ...query, seconds: WAIT_SECONDS });
+  }),
 ];

@@ -32,17 +32,18 @@ const claimUpload = async (
   });
 };
 
+/** Gives the shot's id. */
 export const createShot = async (
   context: Context,
   ownerId: string,
   details: ShotDetails & { mediaId: string },
-): Promise<Shot> => {
+): Promise<string> => {
   const media = await findUpload(context, ownerId, details.mediaId);
   const shotId = await claimUpload(context, media, () =>
     context.models.Shot.create({ ...details, ownerId }),
   );
   if (!shotId) throw uploadGone();
-  return readShot(context, ownerId, shotId);
+  return shotId;
 };
 
 const replaceFile = async (
@@ -72,20 +73,19 @@ const processAgain = (context: Context, media: MediaAssetFields): Promise<void> 
     await enqueue(context, media, media.kind);
   });
 
-/** Repeating a retry that went through changes nothing, and gives the shot as it now is. */
+/** Repeating a retry that went through changes nothing. */
 export const retryShot = async (
   context: Context,
   ownerId: string,
   shotId: string,
   mediaId?: string,
-): Promise<Shot> => {
+): Promise<void> => {
   const shot = await readShot(context, ownerId, shotId);
   if (shot.ownerId !== ownerId) throw new ApiError("forbidden", "This shot isn't yours");
   const media = await findUpload(context, ownerId, mediaId ?? shot.mediaId);
   await (media.id === shot.mediaId
     ? processAgain(context, media)
     : replaceFile(context, shot, media));
-  return readShot(context, ownerId, shotId);
 };
 
 export const discardMedia = (context: Context, ownerId: string, id: string): Promise<void> =>

@@ -1,13 +1,12 @@
 import { API } from "@tackwall/contract/api";
+import { LIMITS } from "@tackwall/contract/limits";
 import type { Context } from "#server/context";
 import { type Route, route } from "#server/http/route";
-import { awaitShot, deleteShot, listUnpublishedShots, readShot, updateShot } from "./service";
+import { awaitShot, deleteShot, listUnpublishedShots, updateShot } from "./service";
 
 export const shotRoutes = (context: Context): Route[] => [
   route(API.getShot, ({ viewer, params, query }) =>
-    viewer && query.wait === "true"
-      ? awaitShot(context, viewer.id, params.id)
-      : readShot(context, viewer?.id, params.id),
+    awaitShot(context, viewer?.id, params.id, { ...query, seconds: LIMITS.shotReadWaitSeconds }),
   ),
   route(API.updateShot, ({ viewer, params, body }) =>
     updateShot(context, viewer.id, params.id, body),

@@ -49,18 +49,21 @@ export const readShot = async (
   return presentShot(settings.siteUrl, row);
 };
 
-const LONGEST_WAIT_MS = 5000;
-
-/** Holds the reply about a processing shot until something of its owner's changes, as when it settles. */
+/** When asked to `wait`, holds a processing shot back until it settles or the seconds are up. */
 export const awaitShot = async (
   context: Context,
-  viewerId: string,
+  viewerId: ViewerId,
   shotId: string,
+  { wait, seconds }: { wait?: "true" | "false"; seconds: number },
 ): Promise<Shot> => {
-  const changed = context.db.nextSignal("member", viewerId, LONGEST_WAIT_MS);
-  const shot = await readShot(context, viewerId, shotId);
-  if (shot.status !== "processing") return shot;
-  await changed;
+  const deadline = performance.now() + seconds * 1000;
+  while (viewerId && wait === "true" && performance.now() < deadline) {
+    // Listening starts before the read, or a shot that settles in between would be missed.
+    const changed = context.db.nextSignal("member", viewerId, deadline - performance.now());
+    const shot = await readShot(context, viewerId, shotId);
+    if (shot.status !== "processing") return shot;
+    await changed;
+  }
   return readShot(context, viewerId, shotId);
 };
 

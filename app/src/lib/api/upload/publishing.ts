@@ -9,14 +9,18 @@ import { t } from "@/lib/i18n/translate";
 
 const PATIENCE_MS = 10 * 60_000;
 
+/** The server holds its reply a little, so a picture's first reply already says that it is published. */
+const WAIT = { wait: "true" } as const;
+
 export const createShot = async (
   mediaId: string,
   details: ShotDetails,
   signal: AbortSignal,
-): Promise<Shot> => (await api.createShot({ signal, body: { ...details, mediaId } })).data;
+): Promise<Shot> =>
+  (await api.createShot({ signal, query: WAIT, body: { ...details, mediaId } })).data;
 
-const processAgain = async (id: string, signal?: AbortSignal): Promise<Shot> =>
-  (await api.retryShot({ signal, path: { id }, body: {} })).data;
+const processAgain = async (id: string, signal: AbortSignal): Promise<Shot> =>
+  (await api.retryShot({ signal, path: { id }, query: WAIT, body: {} })).data;
 
 /** Removes an upload and any unpublished shot made from it. Rejects with 409 once that is published. */
 export const discardUpload = async (id: string): Promise<void> => {
@@ -52,7 +56,7 @@ export const untilPublished = async (
   let shot = created;
   const deadline = Date.now() + PATIENCE_MS;
   while (shot.status === "processing" && Date.now() < deadline) {
-    shot = (await api.getShot({ signal, path: { id: shot.id }, query: { wait: "true" } })).data;
+    shot = (await api.getShot({ signal, path: { id: shot.id }, query: WAIT })).data;
   }
   if (shot.status !== "published") throw new Error(shot.failureReason ?? t("upload.slow"));
   queryClient.setQueryData(["shot", shot.id], shot);
@@ -78,6 +82,6 @@ export const useUnpublishedShots = (): UnpublishedShot[] =>
   ).data ?? [];
 
 export const retryShot = async (id: string): Promise<void> => {
-  await processAgain(id);
+  await api.retryShot({ path: { id }, body: {} });
   await reload(["unpublished"], ["shot", id]);
 };
