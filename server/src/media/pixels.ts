@@ -1,4 +1,4 @@
-import sharp, { type Sharp, type SharpOptions } from "sharp";
+import sharp, { type Sharp, type SharpOptions, type WebpOptions } from "sharp";
 import { damaged, tooSlow } from "./rejection";
 import type { Size } from "./types";
 
@@ -9,6 +9,8 @@ const STEP_SECONDS = 60;
 
 // Each file is seen once, so libvips' cache would only hold on to memory.
 sharp.cache(false);
+// Each thread holds rows of its own, and by default a picture gets one for every core.
+sharp.concurrency(2);
 
 /** The media rules bound the pixel count, in place of sharp's own limit. */
 export const load = (file: Buffer, options?: SharpOptions): Sharp =>
@@ -28,5 +30,5 @@ export const fromPixels = ({ data, ...raw }: Pixels): Sharp => load(data, { raw 
 /** `smartSubsample` keeps coloured type crisp. */
 export const WEBP_OPTIONS = { quality: 85, smartSubsample: true } as const;
 
-export const toWebp = (picture: Sharp): Promise<Buffer> =>
-  picture.webp(WEBP_OPTIONS).toBuffer().catch(blameFile);
+export const toWebp = (picture: Sharp, options: WebpOptions = WEBP_OPTIONS): Promise<Buffer> =>
+  picture.webp(options).toBuffer().catch(blameFile);
