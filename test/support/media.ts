@@ -102,7 +102,12 @@ export const inspectServedVideo = async (video: Buffer) => {
 export const render = async (file: Buffer, renderer = renderShot, limits = {}) => {
   const files: Record<string, Buffer> = {};
   const result = await renderer(
-    { mime: sniffMime(file), sizeBytes: file.length, open: async () => Readable.from(file) },
+    {
+      mime: sniffMime(file),
+      sizeBytes: file.length,
+      open: async () => Readable.from(file),
+      read: async () => Buffer.from(file),
+    },
     {
       limits: { ...DEFAULT_LIMITS, ...limits },
       save: async (name, content) => {

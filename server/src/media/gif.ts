@@ -8,7 +8,8 @@ export const renderGif = async (
   original: Original,
   { limits, save }: Workshop,
 ): Promise<Renditions> => {
-  const { metadata, stripped, decode, ...size } = await openPicture(original, "shot", limits);
+  const { width, height, metadata, decode, strip } = await openPicture(original, "shot", limits);
+  const size = { width, height };
   const lastPage = (metadata.pages ?? 1) - 1;
   const frameAt = (moment: number): Promise<Pixels> =>
     decode((frame) => cropThumbnail(frame, size), Math.round(moment * lastPage));
@@ -22,7 +23,7 @@ export const renderGif = async (
     color: mainColor(poster),
     backdrop: backdropFor(poster) ?? backdropFor(ending),
     thumbKey: await save("thumb.webp", await toWebp(fromPixels(poster))),
-    fullKey: await save("full.gif", stripped),
+    fullKey: await save("full.gif", strip()),
     lightKey: null,
   };
 };

@@ -25,9 +25,9 @@ const overviewOf = async (picture: Picture, thumbnail: Pixels): Promise<Pixels> 
 };
 
 /** Encodes again only what a browser would show turned or in the wrong colours. */
-const fullFileOf = async ({ metadata, stripped, decode }: Picture): Promise<Buffer> => {
+const correctedFileOf = async ({ metadata, decode }: Picture): Promise<Buffer | undefined> => {
   const { orientation = 1, space, format, chromaSubsampling } = metadata;
-  if (orientation === 1 && space !== "cmyk") return stripped;
+  if (orientation === 1 && space !== "cmyk") return undefined;
   return decode((frame) => {
     const encoder =
       format === "png"
@@ -44,9 +44,9 @@ const fullFileOf = async ({ metadata, stripped, decode }: Picture): Promise<Buff
 
 const lightFileOf = async (
   { width, height, metadata, decode }: Picture,
-  full: Buffer,
+  fullBytes: number,
 ): Promise<{ name: string; file: Buffer } | undefined> => {
-  if (full.length <= HEAVY_BYTES && width <= HEAVY_WIDTH) return undefined;
+  if (fullBytes <= HEAVY_BYTES && width <= HEAVY_WIDTH) return undefined;
   const lightWidth = Math.min(width, LIGHT_WIDTH);
   const lightHeight = Math.ceil((height * lightWidth) / width);
   const tallFormat = metadata.hasAlpha || lightHeight > JPEG_MAX_SIDE ? "png" : "jpeg";
@@ -55,7 +55,7 @@ const lightFileOf = async (
     const shrunk = keepingGamut(frame.resize(lightWidth), metadata);
     return format === "webp" ? toWebp(shrunk) : shrunk.toFormat(format).toBuffer().catch(blameFile);
   });
-  return file.length < full.length ? { name: `light.${format}`, file } : undefined;
+  return file.length < fullBytes ? { name: `light.${format}`, file } : undefined;
 };
 
 export const renderImage = async (
@@ -66,12 +66,12 @@ export const renderImage = async (
   // One decode at a time, since an interlaced or progressive file is held whole in memory.
   const thumbnail = await picture.decode((frame) => cropThumbnail(frame, picture));
   const overview = await overviewOf(picture, thumbnail);
-  const full = await fullFileOf(picture);
-  const light = await lightFileOf(picture, full);
+  const corrected = await correctedFileOf(picture);
+  const light = await lightFileOf(picture, corrected?.length ?? picture.strippedBytes);
 
   const [thumbKey, fullKey, lightKey, look] = await Promise.all([
     toWebp(fromPixels(thumbnail)).then((file) => save("thumb.webp", file)),
-    save(`full.${picture.metadata.format}`, full),
+    save(`full.${picture.metadata.format}`, corrected ?? picture.strip()),
     light ? save(light.name, light.file) : null,
     { color: mainColor(thumbnail), backdrop: backdropFor(overview) },
   ]);

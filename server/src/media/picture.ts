@@ -6,9 +6,9 @@ import {
   sniffMime,
 } from "@tackwall/contract/media-rules";
 import type { Metadata, Sharp, SharpOptions } from "sharp";
-import { stripGif } from "./formats/gif";
-import { stripJpeg } from "./formats/jpeg";
-import { stripPng, withImpliedProfile } from "./formats/png";
+import { gifEssentials } from "./formats/gif";
+import { jpegEssentials } from "./formats/jpeg";
+import { pngEssentials, withImpliedProfile } from "./formats/png";
 import { blameFile, load } from "./pixels";
 import { damaged, enforceRules, MediaRejection, requireSupported } from "./rejection";
 import type { Original, Size } from "./types";
@@ -16,19 +16,32 @@ import type { Original, Size } from "./types";
 /** A PNG, JPEG or GIF that is whole and within the rules. Its size is as seen. */
 export type Picture = Size & {
   metadata: Metadata;
-  /** The file without anything that could be private, and otherwise untouched. */
-  stripped: Buffer;
   /** Hands `use` one upright frame to work on. */
   decode: <Result>(use: (frame: Sharp) => Promise<Result>, page?: number) => Promise<Result>;
+  /**
+   * Gives the file without anything that could be private, and otherwise untouched. That is done
+   * in place, to spare a copy of up to 10 MB, so it is the last use of the picture.
+   */
+  strip: () => Buffer;
+  strippedBytes: number;
 };
 
-/** `source` is what sharp decodes. It must still hold the orientation, which stripping removes. */
-const FORMATS: Partial<Record<MediaMime, (file: Buffer) => { stripped: Buffer; source?: Buffer }>> =
-  {
-    "image/png": (file) => ({ stripped: stripPng(file), source: withImpliedProfile(file) }),
-    "image/jpeg": (file) => ({ stripped: stripJpeg(file), source: file }),
-    "image/gif": (file) => ({ stripped: stripGif(file) }),
-  };
+/** Moves these parts of the file together, over what lay between them. */
+const closeUp = (file: Buffer, parts: Buffer[]): Buffer => {
+  let end = 0;
+  for (const part of parts) end += part.copy(file, end);
+  return file.subarray(0, end);
+};
+
+/** `source` is what sharp decodes. It must still hold the orientation, which isn't `kept`. */
+const FORMATS: Partial<Record<MediaMime, (file: Buffer) => { kept: Buffer[]; source: Buffer }>> = {
+  "image/png": (file) => ({ kept: pngEssentials(file), source: withImpliedProfile(file) }),
+  "image/jpeg": (file) => ({ kept: jpegEssentials(file), source: file }),
+  "image/gif": (file) => {
+    const source = closeUp(file, gifEssentials(file));
+    return { kept: [source], source };
+  },
+};
 
 /** Some cameras write JPEGs that libjpeg grumbles at, though no pixel is missing. */
 const HARMLESS_WARNING = /Invalid SOS parameters|extraneous bytes before marker|JFIF revision/;
@@ -38,12 +51,12 @@ export const openPicture = async (
   purpose: MediaPurpose,
   limits: PixelLimits,
 ): Promise<Picture> => {
-  const file = Buffer.concat(await (await original.open()).toArray());
+  const file = await original.read();
   // sharp reads SVG and more, so these very bytes are checked before it sees them.
   const mime = requireSupported(sniffMime(file));
   const prepare = FORMATS[mime];
   if (!prepare) throw damaged();
-  const { stripped, source = stripped } = prepare(file);
+  const { kept, source } = prepare(file);
 
   const metadata = await load(source, { failOn: "error" }).metadata().catch(blameFile);
   const size = metadata.autoOrient;
@@ -61,5 +74,6 @@ export const openPicture = async (
       if (!isHarmless) throw error;
       return use(frameOf({ page, failOn: "error" }));
     });
-  return { ...size, metadata, stripped, decode };
+  const strippedBytes = kept.reduce((sum, part) => sum + part.length, 0);
+  return { ...size, metadata, decode, strip: () => closeUp(file, kept), strippedBytes };
 };

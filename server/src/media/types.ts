@@ -10,6 +10,8 @@ export type Original = {
   mime: string | undefined;
   sizeBytes: number;
   open: () => Promise<Readable>;
+  /** The whole file, in a buffer that may be changed. */
+  read: () => Promise<Buffer>;
 };
 
 export type Workshop = {

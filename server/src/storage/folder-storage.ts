@@ -1,5 +1,14 @@
 import { randomUUID } from "node:crypto";
-import { access, mkdir, open, rename, rm, stat, writeFile } from "node:fs/promises";
+import {
+  access,
+  type FileHandle,
+  mkdir,
+  open,
+  rename,
+  rm,
+  stat,
+  writeFile,
+} from "node:fs/promises";
 import { join } from "node:path";
 import { PUBLIC_ROOT } from "./keys";
 import { type Content, type Storage, StorageError } from "./storage";
@@ -30,6 +39,21 @@ const writeWhole = async (path: string, content: Content): Promise<void> => {
   }
 };
 
+const readAndClose = async (file: FileHandle, count: number): Promise<Buffer> => {
+  const bytes = Buffer.allocUnsafeSlow(count);
+  let length = 0;
+  try {
+    while (length < count) {
+      const { bytesRead } = await file.read(bytes, length, count - length);
+      if (bytesRead === 0) break;
+      length += bytesRead;
+    }
+  } finally {
+    await file.close();
+  }
+  return bytes.subarray(0, length);
+};
+
 /** Keeps files in a folder, which is made if it is missing. */
 export const createFolderStorage = async (root: string): Promise<Storage> => {
   // A volume that went away must not pass for an empty one, though its mount point stays.
@@ -44,7 +68,6 @@ export const createFolderStorage = async (root: string): Promise<Storage> => {
 
   const at = async <Value>(key: string, use: (path: string) => Promise<Value>): Promise<Value> => {
     try {
-      await access(landmark);
       return await use(join(root, key));
     } catch (error) {
       throw new StorageError(error);
@@ -55,8 +78,18 @@ export const createFolderStorage = async (root: string): Promise<Storage> => {
     sizeOf: (key) => at(key, async (path) => (await unlessMissing(stat(path)))?.size),
     read: (key, range) =>
       at(key, async (path) => (await unlessMissing(open(path)))?.createReadStream(range)),
+    readBytes: (key, count) =>
+      at(key, (path) => unlessMissing(open(path).then((file) => readAndClose(file, count)))),
     write: (key, content) =>
-      at(key, (path) => makeFoldersFor(root, key).then(() => writeWhole(path, content))),
-    removeFolder: (folder) => at(folder, (path) => rm(path, { recursive: true, force: true })),
+      at(key, async (path) => {
+        await access(landmark);
+        await makeFoldersFor(root, key);
+        await writeWhole(path, content);
+      }),
+    removeFolder: (folder) =>
+      at(folder, async (path) => {
+        await access(landmark);
+        await rm(path, { recursive: true, force: true });
+      }),
   };
 };

@@ -62,22 +62,29 @@ export const createS3Storage = async (options: S3Options): Promise<Storage> => {
   };
   const sample = await urlFor({ key: "sample", sizeBytes: 1, expiresInSec: 1 });
 
+  const read: Storage["read"] = (Key, range) =>
+    client
+      .send(
+        new GetObjectCommand({
+          Bucket,
+          Key,
+          Range: range && `bytes=${range.start}-${range.end}`,
+        }),
+      )
+      .then(({ Body }) => (Body instanceof Readable ? Body : undefined), failUnlessMissing);
+
   return {
     sizeOf: (Key) =>
       client
         .send(new HeadObjectCommand({ Bucket, Key }))
         .then((head) => head.ContentLength, failUnlessMissing),
 
-    read: (Key, range) =>
-      client
-        .send(
-          new GetObjectCommand({
-            Bucket,
-            Key,
-            Range: range && `bytes=${range.start}-${range.end}`,
-          }),
-        )
-        .then(({ Body }) => (Body instanceof Readable ? Body : undefined), failUnlessMissing),
+    read,
+
+    readBytes: async (key, count) => {
+      const stream = await read(key, { start: 0, end: count - 1 });
+      return stream && Buffer.concat(await stream.toArray().catch(fail));
+    },
 
     write: async (Key, content) => {
       const body = Buffer.isBuffer(content)

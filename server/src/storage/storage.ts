@@ -13,6 +13,8 @@ export type Storage = {
   sizeOf: (key: string) => Promise<number | undefined>;
   /** Undefined when there is no such file. */
   read: (key: string, range?: ByteRange) => Promise<Readable | undefined>;
+  /** The file's first bytes, in a buffer of the caller's own. Undefined when there is no such file. */
+  readBytes: (key: string, count: number) => Promise<Buffer | undefined>;
   /** The file appears whole or not at all. */
   write: (key: string, content: Content) => Promise<void>;
   /** Removes every file whose key starts with `<folder>/`. */

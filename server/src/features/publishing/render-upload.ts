@@ -12,6 +12,11 @@ type Steps = {
   adopt: (renditions: Renditions) => Promise<boolean>;
 };
 
+const requireFile = <File>(file: File | undefined): File => {
+  if (!file) throw new MediaRejection("The uploaded file is missing. Upload it again");
+  return file;
+};
+
 /**
  * Each attempt writes to a new folder with a secret name, so nobody can fetch its files before
  * they are adopted, and a later attempt can't change them.
@@ -25,10 +30,11 @@ export const renderUpload = async (
   const writes: Promise<void>[] = [];
   const attempt = new AbortController();
 
-  const open: Original["open"] = async () => {
-    const stream = await storage.read(originalKey, { start: 0, end: sizeBytes - 1 });
-    if (!stream) throw new MediaRejection("The uploaded file is missing. Upload it again");
-    return stream;
+  const original: Original = {
+    mime,
+    sizeBytes,
+    open: () => storage.read(originalKey, { start: 0, end: sizeBytes - 1 }).then(requireFile),
+    read: () => storage.readBytes(originalKey, sizeBytes).then(requireFile),
   };
   const save: Workshop["save"] = async (name, content) => {
     // A step that outlives a failed one must not write after the folder was cleared.
@@ -45,13 +51,12 @@ export const renderUpload = async (
     if (writes.length > 0) await jobs.enqueue(removeFilesJob, { folders: [folder] });
   };
 
-  const renditions = await render(
-    { mime, sizeBytes, open },
-    { limits: settings.limits, save },
-  ).catch(async (error: unknown) => {
-    await discard();
-    throw error;
-  });
+  const renditions = await render(original, { limits: settings.limits, save }).catch(
+    async (error: unknown) => {
+      await discard();
+      throw error;
+    },
+  );
   // A transaction that throws may still have committed, so then the files must stay.
   if (!(await db.transaction(() => adopt(renditions)))) await discard();
 };

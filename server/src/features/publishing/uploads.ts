@@ -85,11 +85,11 @@ export const inspectUpload = async (
   media: MediaAssetFields,
 ): Promise<FileType> => {
   // A file appears in storage only once all of its declared bytes have arrived.
-  const head = await storage.read(media.originalKey, { start: 0, end: SNIFF_BYTES - 1 });
+  const head = await storage.readBytes(media.originalKey, SNIFF_BYTES);
   if (!head) {
     if (hasExpired(media)) throw uploadGone();
     throw new ApiError("conflict", "The file hasn't fully arrived. Upload it again");
   }
-  const mime = sniffMime(Buffer.concat(await head.toArray())) ?? UNKNOWN_MIME;
+  const mime = sniffMime(head) ?? UNKNOWN_MIME;
   return { mime, kind: kindOf(mime) };
 };

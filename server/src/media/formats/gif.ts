@@ -29,8 +29,8 @@ const isKept = (block: Buffer): boolean =>
   block[1] === FRAME_CONTROL ||
   (block[1] === APPLICATION && LOOP_LABELS.includes(block.toString("latin1", 3, 14)));
 
-/** Leaves only frames, their delays and the loop count. Throws when the file is cut off. */
-export const stripGif = (file: Buffer): Buffer => {
+/** The parts that hold frames, their delays and the loop count. Throws when the file is cut off. */
+export const gifEssentials = (file: Buffer): Buffer[] => {
   let start = HEADER_BYTES + paletteBytes(file[10]);
   const kept = [file.subarray(0, start)];
   while (file[start] !== TRAILER) {
@@ -38,5 +38,5 @@ export const stripGif = (file: Buffer): Buffer => {
     if (isKept(block)) kept.push(block);
     start += block.length;
   }
-  return Buffer.concat([...kept, Buffer.of(TRAILER)]);
+  return [...kept, file.subarray(start, start + 1)];
 };

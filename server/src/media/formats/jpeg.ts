@@ -30,10 +30,10 @@ const isKept = (code: number, segment: Buffer): boolean => {
 };
 
 /**
- * Leaves only pixels and colour, and drops what phones append after the picture, such as a
+ * The parts that hold pixels and colour, without what phones append after the picture, such as a
  * motion photo's video. Throws when the file is cut off.
  */
-export const stripJpeg = (file: Buffer): Buffer => {
+export const jpegEssentials = (file: Buffer): Buffer[] => {
   const kept = [file.subarray(0, 2)];
   let start = nextMarker(file, 2);
   while (file[start + 1] !== END_OF_IMAGE) {
@@ -45,5 +45,5 @@ export const stripJpeg = (file: Buffer): Buffer => {
     if (isKept(code, segment)) kept.push(segment);
     start = next;
   }
-  return Buffer.concat([...kept, file.subarray(start, start + 2)]);
+  return [...kept, file.subarray(start, start + 2)];
 };

@@ -31,15 +31,15 @@ function* chunksOf(file: Buffer): Generator<[type: string, chunk: Buffer]> {
   throw damaged();
 }
 
-/** Leaves only pixels, colour and animation. Throws when the file is cut off or fails a checksum. */
-export const stripPng = (file: Buffer): Buffer => {
+/** The parts that hold pixels, colour and animation. Throws when the file is cut off or fails a checksum. */
+export const pngEssentials = (file: Buffer): Buffer[] => {
   const kept = [file.subarray(0, SIGNATURE_BYTES)];
   for (const [type, chunk] of chunksOf(file)) {
     if (!KEPT_CHUNKS.has(type)) continue;
     if (crc32(chunk.subarray(4, -4)) !== chunk.readUInt32BE(chunk.length - 4)) throw damaged();
     kept.push(chunk);
   }
-  return Buffer.concat(kept);
+  return kept;
 };
 
 /** Browsers obey every way in which a PNG can state its colours, and sharp only an ICC profile. */
