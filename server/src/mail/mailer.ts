@@ -14,6 +14,8 @@ export type Mailer = { send: (mail: Mail) => Promise<void>; close: () => void };
 const LOOPBACK = /^(?:localhost|127(?:\.\d+){3}|\[::1\])$/;
 // The app waits 10 seconds for a sign-in code to go out.
 const TIMEOUT_MS = 4000;
+// Keeps mail from piling up behind a silent server, to go out when nobody wants it any more.
+const GIVE_UP_MS = 30_000;
 
 /** Adds nodemailer's options to the URL's query, where the operator hasn't set them. */
 export const withSafeDefaults = (smtpUrl: string): string => {
@@ -27,6 +29,11 @@ export const withSafeDefaults = (smtpUrl: string): string => {
     connectionTimeout: TIMEOUT_MS,
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: 2 * TIMEOUT_MS,
+    // Connecting, TLS and signing in take longer than a mail does.
+    pool: true,
+    // Well over what the mail jobs can take up, so that a sign-in code doesn't wait behind them.
+    maxConnections: 20,
+    maxMessages: 1000,
   };
   for (const [option, value] of Object.entries(defaults)) {
     if (!url.searchParams.has(option)) url.searchParams.set(option, String(value));
@@ -41,8 +48,13 @@ export const createMailer = ({
   const transport = createTransport(withSafeDefaults(smtpUrl));
   return {
     send: async ({ to, ...mail }) => {
-      // As a string, an address with a comma would be several recipients.
-      await transport.sendMail({ ...mail, from: mailFrom, to: { name: "", address: to } });
+      await transport.sendMail({
+        ...mail,
+        from: mailFrom,
+        // As a string, an address with a comma would be several recipients.
+        to: { name: "", address: to },
+        signal: AbortSignal.timeout(GIVE_UP_MS),
+      });
     },
     close: () => transport.close(),
   };
