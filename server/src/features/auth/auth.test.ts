@@ -119,6 +119,16 @@ describe("codes", () => {
     expect((await verify(await mailedCode(email))).status).toBe(200);
   });
 
+  test.each([451, 550])(
+    "a resend that fails with %i leaves the last code good",
+    async (refusal) => {
+      const proof = await mailedCode();
+      site.mailbox.refuseWith(refusal);
+      expect((await start(proof.email)).error).toBeDefined();
+      expect((await verify(proof)).status).toBe(200);
+    },
+  );
+
   test("an address that the mail server refuses is named as the cause", async () => {
     site.mailbox.refuseWith(550);
     expect((await start(uniqueEmail())).error.fields.email).toMatch(/can't be delivered/);

@@ -29,25 +29,23 @@ export const sendCode = async (context: Context, email: string, network: string)
     await rateLimits.spend("codesPerAddressPerHour", email);
   });
   const code = String(randomInt(10 ** LIMITS.codeLength)).padStart(LIMITS.codeLength, "0");
-  const codeHash = hashOf(context, email, code);
-  await models.SignInCode.upsert({
-    email,
-    codeHash,
-    tries: 0,
-    expiresAt: secondsFromNow(LIMITS.codeMinutes * MINUTE),
-  });
   try {
     await mailer.send(codeMail(email, code));
   } catch (error) {
     if (isRecipientRefused(error))
       throw invalid("email", "Mail can't be delivered to this address");
-    // An outage uses up nobody's codes. One that was guessed at meanwhile still counts.
-    if (await models.SignInCode.destroy({ where: { email, codeHash, tries: 0 } })) {
-      await rateLimits.refund("codesPerClientPerHour", network);
-      await rateLimits.refund("codesPerAddressPerHour", email);
-    }
+    // An outage uses up nobody's codes.
+    await rateLimits.refund("codesPerClientPerHour", network);
+    await rateLimits.refund("codesPerAddressPerHour", email);
     throw unavailable(error, "The code can't be mailed right now. Try again in a moment");
   }
+  // Only a code that went out replaces the last one.
+  await models.SignInCode.upsert({
+    email,
+    codeHash: hashOf(context, email, code),
+    tries: 0,
+    expiresAt: secondsFromNow(LIMITS.codeMinutes * MINUTE),
+  });
 };
 
 /** Spends the code and runs `onProof`, in one transaction. A wrong code uses up a try. */
