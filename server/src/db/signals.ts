@@ -1,5 +1,6 @@
 import { EventEmitter } from "node:events";
-import { currentTransaction } from "./transactions";
+import { setImmediate as endOfTurn } from "node:timers/promises";
+import { currentTransaction, onceCommitted } from "./transactions";
 
 export const CHANNEL = "tackwall";
 
@@ -37,12 +38,22 @@ export const createSignals = (
     if (sender !== self) emitter.emit(topic, id);
   });
 
+  const notify = async (messages: string[]): Promise<void> => {
+    await query("SELECT pg_notify($1, unnest($2::text[]))", [CHANNEL, messages]);
+  };
+  // Signals from one turn of the event loop share a round trip.
+  const waiting: string[] = [];
+  let sending = Promise.resolve();
+  const notifySoon = (message: string): Promise<void> => {
+    if (waiting.push(message) === 1) sending = endOfTurn().then(() => notify(waiting.splice(0)));
+    return sending;
+  };
+
   return {
     signal: async (topic, id) => {
-      const transaction = currentTransaction();
-      if (transaction) transaction.afterCommit(() => void emitter.emit(topic, id));
-      else emitter.emit(topic, id);
-      if (listener) await query("SELECT pg_notify($1, $2)", [CHANNEL, `${self} ${topic} ${id}`]);
+      onceCommitted(() => emitter.emit(topic, id));
+      const message = `${self} ${topic} ${id}`;
+      if (listener) await (currentTransaction() ? notify([message]) : notifySoon(message));
     },
     onSignal: (topic, handle) => void emitter.on(topic, handle),
     nextSignal: (topic, id, timeoutMs) =>

@@ -21,6 +21,13 @@ export const currentTransaction = (): OpenTransaction | undefined =>
 
 export const currentConnection = (): pg.Client | undefined => currentTransaction()?.connection;
 
+/** Runs `action` when the current transaction commits, or at once outside one. */
+export const onceCommitted = (action: () => void): void => {
+  const transaction = currentTransaction();
+  if (transaction) transaction.afterCommit(() => void action());
+  else action();
+};
+
 export const inTransaction = async <Result>(
   sequelize: Sequelize,
   work: () => Promise<Result>,

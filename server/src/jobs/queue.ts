@@ -1,5 +1,6 @@
 import PgBoss from "pg-boss";
 import type { Parts } from "#server/context";
+import { onceCommitted } from "#server/db/transactions";
 import { HOUR } from "#server/time";
 import type { Job } from "./job";
 
@@ -39,7 +40,8 @@ export const createJobQueue = ({ db, log }: Pick<Parts, "db" | "log">): JobQueue
     enqueue: async ({ name }, data, { delaySeconds } = {}) => {
       const id = await boss.send(name, data, { startAfter: delaySeconds });
       if (!id) throw new Error(`The job ${name} isn't listed in features/jobs`);
-      if (!delaySeconds) await db.signal("job", name);
+      // PostgreSQL commits transactions that signal one at a time. Workers poll, so this may get lost.
+      if (!delaySeconds) onceCommitted(() => db.signal("job", name).catch(() => undefined));
     },
   };
 };
