@@ -75,13 +75,21 @@ export const toSearchVector = (names: string, details: string): string => {
 /** `tsquery` literals that want the beginning of every word. */
 export type SearchQuery = { inNames: string; anywhere: string };
 
-/** Undefined when the text has no word in it. */
-export const toSearchQuery = (text: string): SearchQuery | undefined => {
-  const words = wordsIn(text);
+const queryFor = (words: string[][]): SearchQuery | undefined => {
   if (words.length === 0) return undefined;
   const phrase = (lexemes: string[], mark: string): string =>
     `${lexemes.map((lexeme) => `'${mark}${lexeme}'`).join(" <-> ")}:*`;
   const everyWord = (marks: string[]): string =>
     words.map((word) => `(${marks.map((mark) => phrase(word, mark)).join(" | ")})`).join(" & ");
   return { inNames: everyWord([NAME_MARK]), anywhere: everyWord([NAME_MARK, ""]) };
+};
+
+/** Undefined when the text has no word in it. */
+export const toSearchQuery = (text: string): SearchQuery | undefined => queryFor(wordsIn(text));
+
+/** The same for those of its words that begin none of these stored lexemes. */
+export const toSearchQueryWithout = (text: string, lexemes: string[]): SearchQuery | undefined => {
+  const beginsOne = (start: string): boolean =>
+    lexemes.some((lexeme) => lexeme.startsWith(start, lexeme.startsWith(NAME_MARK) ? 1 : 0));
+  return queryFor(wordsIn(text).filter((word) => !word.every(beginsOne)));
 };

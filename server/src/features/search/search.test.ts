@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { beforeAll, expect, test } from "vitest";
+import { toSearchQuery, toSearchQueryWithout } from "#server/db/search-terms";
 import { about, addShot, changeStanding, idsOf, listIds } from "#test/support/community";
 import type { TestMember } from "#test/support/people";
 import { useTestSite } from "#test/support/site";
@@ -107,4 +108,26 @@ test("any title finds its own shot", async () => {
     }),
     { numRuns: 40 },
   );
+});
+
+test("a word that is too common to look up in the index must still match", async () => {
+  for (let count = 0; count < 5; count++) await addShot(site, ana, { title: "Ubiquitous" });
+  const named = await addShot(site, ana, { title: "Ubiquitous axolotl" });
+  const described = await addShot(site, ana, { title: "Axolotl", description: "Ubiquitous" });
+  await site.context.db.query("ANALYZE shots");
+  // The statistics haven't seen this word, so it is a rare one.
+  for (const shot of [named, described]) await shot.update({ tags: ["quokka"] });
+  await addShot(site, ana, { title: "Quokka" });
+  await site.context.db.signal("hidden", ana.id);
+
+  for (const q of ["ubiq quokka", "ubiquitous axolotl"])
+    expect(await shotsFor(q, 1), q).toEqual([named.id, described.id]);
+});
+
+test("only words that begin no common lexeme go to the index", () => {
+  const common = ["^logo", "poster", "喫"];
+  expect(toSearchQueryWithout("Log posters post 喫茶", common)).toEqual(
+    toSearchQuery("posters 喫茶"),
+  );
+  expect(toSearchQueryWithout("logo poster", common)).toBeUndefined();
 });
