@@ -20,6 +20,9 @@ const MATRICES: Record<string, string> = {
   bt2020c: "bt2020",
 };
 
+/** From the scale filter's names to the colorspace filter's, where they differ. */
+const SPACES: Record<string, string> = { bt601: "smpte170m", bt2020: "bt2020ncl" };
+
 export const EXACT_SCALING = "flags=bicubic+accurate_rnd+full_chroma_int";
 
 /** Players take an untagged video for BT.709 when it is HD, and for BT.601 when it is smaller. */
@@ -27,6 +30,8 @@ const matrixOf = ({ color_space, width, height }: Stream): string =>
   MATRICES[color_space] ?? (width >= 1280 || height > 576 ? "bt709" : "bt601");
 
 const isInterlaced = ({ field_order }: Stream): boolean => /^[tb]{2}$/.test(field_order);
+
+const isRgb = ({ pix_fmt }: Stream): boolean => /rgb|bgr|gbr|pal/.test(pix_fmt);
 
 const isWideGamut = (video: Stream): boolean => WIDE_PRIMARIES.includes(video.color_primaries);
 
@@ -71,9 +76,17 @@ const toneMapping = (video: Stream): string[] => [
   "format=yuv420p",
 ];
 
-const toBt709 = (video: Stream): string[] => [
-  `scale=in_color_matrix=${matrixOf(video)}:out_color_matrix=bt709:out_range=tv:${EXACT_SCALING}`,
+/** The colorspace filter changes a matrix dozens of times faster than scale does, but takes no RGB. */
+const toBt709Matrix = (matrix: string): string[] => [
+  `scale=in_color_matrix=${matrix}:out_color_matrix=${matrix}:out_range=tv:${EXACT_SCALING}`,
   "format=yuv420p",
+  ...(matrix === "bt709"
+    ? []
+    : [`colorspace=all=bt709:iall=bt709:ispace=${SPACES[matrix] ?? matrix}:irange=tv:range=tv`]),
+];
+
+const toBt709 = (video: Stream, isFlattened: boolean): string[] => [
+  ...toBt709Matrix(isFlattened || isRgb(video) ? "bt709" : matrixOf(video)),
   ...(isWideGamut(video)
     ? [`colorspace=all=bt709:trc=srgb:iall=bt709:itrc=srgb:iprimaries=${video.color_primaries}`]
     : []),
@@ -91,7 +104,7 @@ export const filtersFor = (clip: Clip, backdrop: Backdrop | null): string => {
     isStretched ? `scale=${width}:${height}` : `crop=${width}:${height}:0:0`,
     "setsar=1",
     ...(backdrop ? [flattenOn(backdrop)] : []),
-    ...(isHdr(video) ? toneMapping(video) : toBt709(video)),
+    ...(isHdr(video) ? toneMapping(video) : toBt709(video, backdrop !== null)),
     "setparams=range=tv:color_primaries=bt709:color_trc=bt709:colorspace=bt709",
     "sidedata=delete",
   ].join(",");

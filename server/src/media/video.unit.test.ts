@@ -64,6 +64,13 @@ test.each([
     `-vf ${yuv("bt601")},${tags("unknown", "unknown", "unknown")}`,
   ],
   ["full range", `-vf ${yuv("bt709", "pc")},${tags("bt709", "bt709", "bt709")} -color_range pc`],
+  [
+    "BT.601 at full range",
+    `-vf ${yuv("bt601", "pc")},${tags("bt470bg", "bt709", "bt709")} -color_range pc`,
+  ],
+  ["the BT.2020 matrix", `-vf ${yuv("bt2020")},${tags("bt2020nc", "bt709", "bt709")}`],
+  ["the FCC matrix", `-vf ${yuv("fcc")},${tags("fcc", "bt709", "bt709")}`],
+  ["the SMPTE 240M matrix", `-vf ${yuv("smpte240m")},${tags("smpte240m", "bt709", "bt709")}`],
   ["interlacing", `-vf setfield=tff,${BT709} -flags +ildct+ilme`],
   ["240 frames a second", `-vf fps=240,${BT709} -c:v mpeg4`, { frames: 24 }],
   [
