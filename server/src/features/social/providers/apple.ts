@@ -62,6 +62,5 @@ export const nameInAppleUser = (user = ""): string => {
 export const revokeAppleToken = async (client: AppleClient, token: string): Promise<void> => {
   const form = { ...(await credentialsOf(client)), token, token_type_hint: "refresh_token" };
   const response = await ask(locate(client, `${ISSUER}/auth/revoke`), { form });
-  const reply = await response.text();
-  if (!response.ok) throw new Error(`Apple answered ${response.status}: ${reply}`);
+  if (!response.isOk) throw new Error(`Apple answered ${response.status}: ${response.body}`);
 };

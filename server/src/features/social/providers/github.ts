@@ -27,8 +27,8 @@ export const github = (client: OAuthClient): ProviderClient => ({
     const read = async <Value>(path: string, schema: z.ZodType<Value>): Promise<Value> => {
       const headers = { Authorization: `Bearer ${tokens.access_token}` };
       const response = await ask(locate(client, `https://api.github.com${path}`), { headers });
-      if (!response.ok) throw new Error(`GitHub answered ${response.status} for ${path}`);
-      return schema.parse(await response.json());
+      if (!response.isOk) throw new Error(`GitHub answered ${response.status} for ${path}`);
+      return schema.parse(JSON.parse(response.body));
     };
     const [account, emails] = await Promise.all([
       read("/user", Account),

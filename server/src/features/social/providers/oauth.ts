@@ -1,3 +1,6 @@
+import http from "node:http";
+import https from "node:https";
+import { text } from "node:stream/consumers";
 import { createRemoteJWKSet, type JWTPayload, jwtVerify } from "jose";
 import { z } from "zod";
 import { type ApiError, invalid } from "#server/http/errors";
@@ -39,16 +42,30 @@ export const signInRefused = (): ApiError =>
 export const locate = ({ baseUrl }: { baseUrl?: string }, url: string): string =>
   baseUrl ? baseUrl.replace(/\/$/, "") + new URL(url).pathname : url;
 
-export const ask = (
+/** Not by `fetch`, which takes 25 MB to compile its parser. */
+export const ask = async (
   url: string,
   { form, headers }: { form?: Record<string, string>; headers?: Record<string, string> },
-): Promise<Response> =>
-  fetch(url, {
+): Promise<{ isOk: boolean; status: number; body: string }> => {
+  const { request } = new URL(url).protocol === "https:" ? https : http;
+  const options = {
     method: form ? "POST" : "GET",
-    body: form && new URLSearchParams(form),
-    headers: { Accept: "application/json", "User-Agent": "Tackwall", ...headers },
+    headers: {
+      Accept: "application/json",
+      "User-Agent": "Tackwall",
+      ...(form && { "Content-Type": "application/x-www-form-urlencoded" }),
+      ...headers,
+    },
     signal: AbortSignal.timeout(TIMEOUT_MS),
+  };
+  const response = await new Promise<http.IncomingMessage>((resolve, reject) => {
+    request(url, options, resolve)
+      .on("error", reject)
+      .end(form && `${new URLSearchParams(form)}`);
   });
+  const status = Number(response.statusCode);
+  return { isOk: status < 300, status, body: await text(response) };
+};
 
 export const exchangeCode = async (
   url: string,
@@ -62,7 +79,7 @@ export const exchangeCode = async (
     ...credentials,
   };
   // GitHub sends its errors with status 200, so the body decides.
-  const reply = await (await ask(url, { form })).json();
+  const reply = JSON.parse((await ask(url, { form })).body);
   if (REFUSED_CODE.includes(reply.error)) throw signInRefused();
   if (reply.error === "unverified_user_email") {
     throw invalid("code", "Verify your e-mail address on GitHub first, or sign in by e-mail");
