@@ -10,6 +10,7 @@ export const lockRows = async (
   table: "shots" | "buckets" | "users",
   ids: string[],
 ): Promise<void> => {
+  if (ids.length === 0) return;
   await db.prepared(
     sql`SELECT FROM ${raw(table)} WHERE id = ANY (${ids}) ORDER BY id FOR NO KEY UPDATE`,
   );

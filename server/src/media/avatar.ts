@@ -1,12 +1,21 @@
+import type { PixelLimits } from "@tackwall/contract/media-rules";
 import type { AvatarCrop } from "@tackwall/contract/schemas/user";
-import type { Region } from "sharp";
+import pLimit from "p-limit";
+import type { Region, WebpOptions } from "sharp";
 import { BACKDROP_LEVELS, backdropFor, mainColor } from "./look";
 import { openPicture } from "./picture";
-import { fromPixels, toPixels, toWebp } from "./pixels";
+import { fromPixels, type Pixels, toPixels, toWebp, WEBP_OPTIONS } from "./pixels";
 import { admit, MediaRejection } from "./rejection";
 import type { Original, Renditions, Size, Workshop } from "./types";
 
 const SIDE = 400;
+
+/** Someone is waiting for it, and it is shown too small for the finer settings to tell. */
+const QUICK_WEBP: WebpOptions = { quality: WEBP_OPTIONS.quality, effort: 2 };
+
+/** An interlaced or progressive file is held whole in memory, so large ones are decoded in turn. */
+const LARGE_PIXELS = 4_000_000;
+const inTurn = pLimit(1);
 
 /** A crop made on a screen may overshoot the edge by a rounded pixel or two. */
 const CROP_SLACK = 2;
@@ -19,26 +28,37 @@ const regionOf = ({ left, top, size }: AvatarCrop, { width, height }: Size): Reg
   return { left, top, width: side, height: side };
 };
 
-export const renderAvatar = async (
+type Avatar = { file: Buffer; color: string };
+
+export const drawAvatar = async (
   original: Original,
-  { limits, save }: Workshop,
+  limits: PixelLimits,
   crop?: AvatarCrop,
-): Promise<Renditions> => {
+): Promise<Avatar> => {
   admit(original, "avatar", limits);
   const picture = await openPicture(original, "avatar", limits);
   const region = crop && regionOf(crop, picture);
-  const square = await picture.decode((frame) =>
-    toPixels((region ? frame.extract(region) : frame).resize(SIDE, SIDE)),
-  );
+  const cutOut = (): Promise<Pixels> =>
+    picture.decode((frame) =>
+      toPixels((region ? frame.extract(region) : frame).resize(SIDE, SIDE)),
+    );
+  const square = await (picture.width * picture.height > LARGE_PIXELS ? inTurn(cutOut) : cutOut());
   // An avatar shows in both themes, so a transparent logo takes its backdrop with it.
   const level = BACKDROP_LEVELS[backdropFor(square) ?? "light"];
   const opaque = fromPixels(square).flatten({ background: { r: level, g: level, b: level } });
-  const key = await save("avatar.webp", await toWebp(opaque));
+  return { file: await toWebp(opaque, QUICK_WEBP), color: mainColor(square) };
+};
+
+export const saveAvatar = async (
+  { file, color }: Avatar,
+  { save }: Workshop,
+): Promise<Renditions> => {
+  const key = await save("avatar.webp", file);
   return {
     width: SIDE,
     height: SIDE,
     durationSec: null,
-    color: mainColor(square),
+    color,
     backdrop: null,
     thumbKey: key,
     fullKey: key,

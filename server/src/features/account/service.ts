@@ -1,6 +1,7 @@
 import { RESERVED_USERNAMES } from "@tackwall/contract/links";
 import type { Me, ProfileChanges } from "@tackwall/contract/schemas/user";
 import { Transaction } from "sequelize";
+import sql, { type Sql } from "sql-template-tag";
 import type { Context } from "#server/context";
 import { isUniqueViolation } from "#server/db/failures";
 import type { Standing, UserRow } from "#server/db/models/user";
@@ -11,7 +12,11 @@ import { ApiError } from "#server/http/errors";
 const usernameConflict = (message: string): ApiError =>
   new ApiError("conflict", message, { fields: { username: message } });
 
-/** Runs `change` in a transaction that holds the account, so no deletion can slip in between. */
+/** Ends a SELECT that holds an active account, so no deletion can slip into the transaction. */
+export const fromHeldAccount = (userId: string): Sql =>
+  sql`FROM users WHERE id = ${userId} AND standing = 'active' FOR NO KEY UPDATE`;
+
+/** Runs `change` in a transaction that holds the account in that way. */
 export const changeAccount = (
   { db, models }: Context,
   userId: string,

@@ -25,8 +25,9 @@ export const sendCode = async (context: Context, email: string, network: string)
   const { db, mailer, models, rateLimits } = context;
   // Both or neither, so that one person's refused requests don't use up their whole office's codes.
   await db.transaction(async () => {
-    await rateLimits.spend("codesPerClientPerHour", network);
     await rateLimits.spend("codesPerAddressPerHour", email);
+    // Last, since others on that network wait for this count until the commit.
+    await rateLimits.spend("codesPerClientPerHour", network);
   });
   const code = String(randomInt(10 ** LIMITS.codeLength)).padStart(LIMITS.codeLength, "0");
   try {

@@ -1,7 +1,8 @@
 import type { Me } from "@tackwall/contract/schemas/user";
-import { Op } from "sequelize";
+import sql from "sql-template-tag";
 import type { Context } from "#server/context";
-import type { UserRow } from "#server/db/models/user";
+import { newId } from "#server/db/ids";
+import type { UserFields } from "#server/db/models/user";
 import { readMe } from "#server/features/profiles/service";
 import { linkIdentity, readLinkTicket } from "#server/features/social/identities";
 import { ApiError } from "#server/http/errors";
@@ -11,16 +12,18 @@ import type { Tokens } from "./tokens";
 
 export type SignedIn = Tokens & { user: Me };
 
+export type Account = Pick<UserFields, "id" | "standing">;
+
 /** The one account of a proven address, made if it is new. */
-export const accountFor = async (
-  { models: { User } }: Context,
-  email: string,
-): Promise<UserRow> => {
-  await User.bulkCreate([{ email }], { ignoreDuplicates: true });
-  return User.findOne({ where: { email, standing: { [Op.ne]: "deleted" } }, rejectOnEmpty: true });
+export const accountFor = async ({ db }: Context, email: string): Promise<Account> => {
+  const [account] = await db.prepared<Account>(sql`
+    INSERT INTO users (id, email) VALUES (${newId()}, ${email})
+    ON CONFLICT (email) WHERE standing <> 'deleted' DO UPDATE SET email = excluded.email
+    RETURNING id, standing`);
+  return account as Account;
 };
 
-export const signIn = async (context: Context, user: UserRow): Promise<SignedIn> => {
+export const signIn = async (context: Context, user: Account): Promise<SignedIn> => {
   if (user.standing !== "active") {
     const { email } = context.settings.operator;
     throw new ApiError("suspended", `This account is suspended. To appeal, write to ${email}`);

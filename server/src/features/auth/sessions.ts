@@ -21,15 +21,16 @@ export const startSession = async (
 
 /** Ends the session that any of its refresh tokens names, with its access tokens. */
 export const endSession = async (
-  { db, models, settings }: Context,
+  { db, settings }: Context,
   refreshToken?: string,
 ): Promise<void> => {
   const place = readRefreshToken(settings, refreshToken);
-  const session = place && (await models.Session.findByPk(place.id));
-  if (!session) return;
+  if (!place) return;
   await db.transaction(async () => {
-    await session.destroy();
-    await db.signal("member", session.userId);
+    const [ended] = await db.prepared<{ userId: string }>(
+      sql`DELETE FROM sessions WHERE id = ${place.id} RETURNING user_id AS "userId"`,
+    );
+    if (ended) await db.signal("member", ended.userId);
   });
 };
 
@@ -43,7 +44,7 @@ export const refreshSession = async (context: Context, refreshToken?: string): P
   const { id } = place;
   const generation = place.generation + 1;
   const expiresAt = secondsFromNow(SESSION_SECONDS);
-  const [advanced] = await context.db.query<{ userId: string }>(sql`
+  const [advanced] = await context.db.prepared<{ userId: string }>(sql`
     UPDATE sessions SET generation = ${generation}, expires_at = ${expiresAt} FROM users
     WHERE sessions.id = ${id} AND generation <= ${generation} AND expires_at > now()
       AND users.id = user_id AND users.standing = 'active'

@@ -18,7 +18,7 @@ const ENQUIRIES = sql`
   JOIN users AS recipient ON recipient.id = recipient_id AND recipient.standing = 'active'`;
 
 export const mailEnquiryJob = mailJob("mail-enquiry", async ({ db, settings }, id) => {
-  const [row] = await db.query<EnquiryRow>(sql`${ENQUIRIES} WHERE enquiry.id = ${id}`);
+  const [row] = await db.prepared<EnquiryRow>(sql`${ENQUIRIES} WHERE enquiry.id = ${id}`);
   return row && presentEnquiryMail(settings.siteUrl, row);
 });
 

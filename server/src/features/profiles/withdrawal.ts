@@ -16,7 +16,7 @@ export const withdrawMember = async (context: Context, userId: string): Promise<
 
   const drain = async (remaining: Sql, remove: (ids: string[]) => Promise<void>): Promise<void> => {
     for (;;) {
-      const rows = await db.query<{ id: string }>(sql`${remaining} LIMIT ${BATCH_SIZE}`);
+      const rows = await db.prepared<{ id: string }>(sql`${remaining} LIMIT ${BATCH_SIZE}`);
       if (rows.length === 0) return;
       await db.transaction(() => remove(rows.map(({ id }) => id)));
     }
@@ -38,5 +38,5 @@ export const withdrawMember = async (context: Context, userId: string): Promise<
   for (const { id } of await models.Bucket.findAll({ where: { ownerId: userId } })) {
     await removeBucket(context, id);
   }
-  await db.query(sql`DELETE FROM activity_events WHERE ${userId} IN (actor_id, recipient_id)`);
+  await db.prepared(sql`DELETE FROM activity_events WHERE ${userId} IN (actor_id, recipient_id)`);
 };

@@ -4,6 +4,7 @@ import type { MediaAssetFields, MediaState } from "#server/db/models/media-asset
 const TRANSITIONS = {
   claim: { from: "pending", to: "uploaded" },
   finish: { from: "uploaded", to: "ready" },
+  finishAtOnce: { from: "pending", to: "ready" },
   reject: { from: "uploaded", to: "rejected" },
   retry: { from: "rejected", to: "uploaded" },
 } as const satisfies Record<string, { from: MediaState; to: MediaState }>;

@@ -6,6 +6,7 @@ import { MediaRejection } from "#server/media/rejection";
 import { renderShot } from "#server/media/render-shot";
 import { advanceMedia } from "./media-state";
 import { renderUpload } from "./render-upload";
+import { readUpload } from "./uploads";
 
 type Task = { mediaId: string; ownerId: string };
 
@@ -31,7 +32,7 @@ const failShot = (context: Context, task: Task, failureReason: string): Promise<
   });
 
 const processShot = async (context: Context, task: Task): Promise<void> => {
-  const media = await context.models.MediaAsset.findByPk(task.mediaId, { raw: true });
+  const media = await readUpload(context, task.mediaId);
   if (media?.state !== "uploaded") return;
   try {
     await renderUpload(context, media, {

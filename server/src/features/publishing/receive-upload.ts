@@ -2,7 +2,7 @@ import { Readable } from "node:stream";
 import type { Context } from "#server/context";
 import { ApiError } from "#server/http/errors";
 import { isSameSecret } from "#server/secrets";
-import { hasExpired, uploadGone, uploadInUse, uploadSignature } from "./uploads";
+import { hasExpired, readUpload, uploadGone, uploadInUse, uploadSignature } from "./uploads";
 
 type Delivery = { id: string; signature: string; body: Readable; announcedBytes?: number };
 
@@ -31,11 +31,11 @@ async function* exactly(sizeBytes: number, body: Readable): AsyncGenerator<Buffe
 
 /** Streams an upload into a store that can't take it directly. */
 export const receiveUpload = async (
-  { settings, models, storage }: Context,
+  context: Context,
   { id, signature, body, announcedBytes }: Delivery,
 ): Promise<void> => {
-  const isSigned = isSameSecret(signature, uploadSignature(settings, id));
-  const media = isSigned && (await models.MediaAsset.findByPk(id, { raw: true }));
+  const isSigned = isSameSecret(signature, uploadSignature(context.settings, id));
+  const media = isSigned && (await readUpload(context, id));
   if (!media || hasExpired(media)) throw uploadGone();
   if (media.state !== "pending") throw uploadInUse();
 
@@ -44,7 +44,7 @@ export const receiveUpload = async (
     throw wrongSize(announcedBytes, sizeBytes);
   }
   const stream = Readable.from(exactly(sizeBytes, body));
-  await storage.write(originalKey, { stream, sizeBytes }).catch((error: Error) => {
+  await context.storage.write(originalKey, { stream, sizeBytes }).catch((error: Error) => {
     throw error.cause instanceof ApiError ? error.cause : error;
   });
 };

@@ -23,7 +23,7 @@ export const removeFilesJob: Job<{ folders: string[] }> = {
 export const removeMedia = ({ db, jobs }: Context, mediaIds: string[]): Promise<void> =>
   db.transaction(async () => {
     if (mediaIds.length === 0) return;
-    await db.query(
+    await db.prepared(
       `DELETE FROM media_assets
        WHERE id = ANY ($1) AND NOT EXISTS (SELECT FROM shots WHERE media_id = media_assets.id)`,
       [mediaIds],

@@ -1,10 +1,10 @@
 import { randomBytes } from "node:crypto";
 import type { Context } from "#server/context";
-import type { MediaAssetFields } from "#server/db/models/media-asset";
 import { MediaRejection } from "#server/media/rejection";
 import type { Original, Renditions, Workshop } from "#server/media/types";
 import { publicFolder } from "#server/storage/keys";
 import { removeFilesJob } from "./removal";
+import type { Upload } from "./uploads";
 
 type Steps = {
   render: (original: Original, workshop: Workshop) => Promise<Renditions>;
@@ -23,7 +23,7 @@ const requireFile = <File>(file: File | undefined): File => {
  */
 export const renderUpload = async (
   { settings, db, jobs, storage }: Context,
-  { id, mime, sizeBytes, originalKey }: MediaAssetFields,
+  { id, mime, sizeBytes, originalKey }: Upload,
   { render, adopt }: Steps,
 ): Promise<void> => {
   const folder = `${publicFolder(id)}/${randomBytes(9).toString("hex")}`;

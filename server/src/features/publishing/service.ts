@@ -1,15 +1,14 @@
 import type { Shot, ShotDetails } from "@tackwall/contract/schemas/shot";
 import type { MediaKind } from "@tackwall/contract/vocabulary";
 import type { Context } from "#server/context";
-import type { MediaAssetFields } from "#server/db/models/media-asset";
 import { readShot, removeShot } from "#server/features/shots/service";
 import { ApiError } from "#server/http/errors";
 import { advanceMedia } from "./media-state";
 import { PROCESSING_JOBS } from "./processing";
 import { removeMedia } from "./removal";
-import { findUpload, inspectUpload, uploadGone, uploadInUse } from "./uploads";
+import { findUpload, inspectUpload, type Upload, uploadGone, uploadInUse } from "./uploads";
 
-const enqueue = ({ jobs }: Context, media: MediaAssetFields, kind: MediaKind): Promise<void> =>
+const enqueue = ({ jobs }: Context, media: Upload, kind: MediaKind): Promise<void> =>
   jobs.enqueue(PROCESSING_JOBS[kind], { mediaId: media.id, ownerId: media.ownerId });
 
 /**
@@ -18,7 +17,7 @@ const enqueue = ({ jobs }: Context, media: MediaAssetFields, kind: MediaKind): P
  */
 const claimUpload = async (
   context: Context,
-  media: MediaAssetFields,
+  media: Upload,
   attach: () => Promise<{ id: string }>,
 ): Promise<string | undefined> => {
   const type = media.state === "pending" && (await inspectUpload(context, media));
@@ -46,11 +45,7 @@ export const createShot = async (
   return shotId;
 };
 
-const replaceFile = async (
-  context: Context,
-  shot: Shot,
-  media: MediaAssetFields,
-): Promise<void> => {
+const replaceFile = async (context: Context, shot: Shot, media: Upload): Promise<void> => {
   const holderId = await claimUpload(context, media, async () => {
     const [changed] = await context.models.Shot.update(
       { mediaId: media.id, status: "processing", failureReason: null },
@@ -63,7 +58,7 @@ const replaceFile = async (
   if (holderId !== shot.id) throw uploadInUse();
 };
 
-const processAgain = (context: Context, media: MediaAssetFields): Promise<void> =>
+const processAgain = (context: Context, media: Upload): Promise<void> =>
   context.db.transaction(async () => {
     if (!(await advanceMedia(context, media.id, "retry"))) return;
     await context.models.Shot.update(
@@ -83,9 +78,8 @@ export const retryShot = async (
   const shot = await readShot(context, ownerId, shotId);
   if (shot.ownerId !== ownerId) throw new ApiError("forbidden", "This shot isn't yours");
   const media = await findUpload(context, ownerId, mediaId ?? shot.mediaId);
-  await (media.id === shot.mediaId
-    ? processAgain(context, media)
-    : replaceFile(context, shot, media));
+  if (media.id !== shot.mediaId) await replaceFile(context, shot, media);
+  else if (media.state === "rejected") await processAgain(context, media);
 };
 
 export const discardMedia = (context: Context, ownerId: string, id: string): Promise<void> =>

@@ -9,11 +9,13 @@ import {
 } from "@tackwall/contract/media-rules";
 import type { UploadTarget } from "@tackwall/contract/schemas/shot";
 import { MEDIA_KINDS, type MediaKind } from "@tackwall/contract/vocabulary";
+import sql from "sql-template-tag";
 import type { Context } from "#server/context";
 import { newId } from "#server/db/ids";
 import type { MediaAssetFields } from "#server/db/models/media-asset";
 import { ApiError, invalid, notFound } from "#server/http/errors";
 import { isSupported } from "#server/media/rejection";
+import type { Renditions } from "#server/media/types";
 import { keyedHash } from "#server/secrets";
 import type { Settings } from "#server/settings";
 import { privateFolder } from "#server/storage/keys";
@@ -26,14 +28,15 @@ export const UPLOADS_PATH = `${API_PATH}/uploads`;
 const UNKNOWN_MIME = "application/octet-stream";
 
 type Declared = { mime: string; sizeBytes: number; purpose?: MediaPurpose };
-export type FileType = Pick<MediaAssetFields, "mime" | "kind">;
+export type Upload = Omit<MediaAssetFields, keyof Renditions>;
+export type FileType = Pick<Upload, "mime" | "kind">;
 
 export const uploadGone = (): ApiError => notFound("This upload has expired. Send the file again");
 
 export const uploadInUse = (): ApiError =>
   new ApiError("conflict", "This upload is already in use");
 
-export const hasExpired = ({ createdAt }: MediaAssetFields): boolean =>
+export const hasExpired = ({ createdAt }: Upload): boolean =>
   Date.now() - createdAt.getTime() > UPLOAD_SECONDS * 1000;
 
 export const uploadSignature = (settings: Settings, mediaId: string): string =>
@@ -69,21 +72,26 @@ export const createMedia = async (
   return { id, upload: { url, method: "PUT", headers: { "Content-Type": UNKNOWN_MIME } } };
 };
 
+export const readUpload = async ({ db }: Context, id: string): Promise<Upload | undefined> => {
+  const [upload] = await db.prepared<Upload>(sql`
+    SELECT id, owner_id AS "ownerId", purpose, state, kind, mime, size_bytes AS "sizeBytes",
+      original_key AS "originalKey", created_at AS "createdAt"
+    FROM media_assets WHERE id = ${id}`);
+  return upload;
+};
+
 export const findUpload = async (
-  { models }: Context,
+  context: Context,
   ownerId: string,
   id: string,
-): Promise<MediaAssetFields> => {
-  const media = await models.MediaAsset.findOne({ where: { id, ownerId }, raw: true });
-  if (!media) throw uploadGone();
+): Promise<Upload> => {
+  const media = await readUpload(context, id);
+  if (media?.ownerId !== ownerId) throw uploadGone();
   return media;
 };
 
 /** Makes sure that the whole file is there, and tells its type from its leading bytes. */
-export const inspectUpload = async (
-  { storage }: Context,
-  media: MediaAssetFields,
-): Promise<FileType> => {
+export const inspectUpload = async ({ storage }: Context, media: Upload): Promise<FileType> => {
   // A file appears in storage only once all of its declared bytes have arrived.
   const head = await storage.readBytes(media.originalKey, SNIFF_BYTES);
   if (!head) {

@@ -1,8 +1,10 @@
 import type { ReportReason } from "@tackwall/contract/vocabulary";
 import sql from "sql-template-tag";
 import type { Context } from "#server/context";
+import { newId } from "#server/db/ids";
 import type { ReportFields } from "#server/db/models/report";
-import { changeAccount } from "#server/features/account/service";
+import { fromHeldAccount } from "#server/features/account/service";
+import { signInExpired } from "#server/features/auth/sessions";
 import { requireProfile } from "#server/features/profiles/service";
 import { shotUnavailable } from "#server/features/shots/reactions";
 import { invalid } from "#server/http/errors";
@@ -20,23 +22,32 @@ const REPORTS = sql`
   LEFT JOIN users AS reporter ON reporter.id = reporter_id`;
 
 export const mailReportJob = mailJob("mail-report", async ({ db, settings }, id) => {
-  const [row] = await db.query<ReportRow>(sql`${REPORTS} WHERE report.id = ${id}`);
+  const [row] = await db.prepared<ReportRow>(sql`${REPORTS} WHERE report.id = ${id}`);
   return row && presentReportMail(settings, row);
 });
 
 const fileReport = (
   context: Context,
   reporterId: string,
-  target: Target,
+  { userId, shotId }: Target,
   { reason, note = "" }: Complaint,
 ): Promise<void> =>
-  changeAccount(context, reporterId, async () => {
-    const { jobs, models, rateLimits } = context;
-    if (target.userId === reporterId) throw invalid("id", "You can't report yourself");
-    const content = { ...target, reporterId, reason, note, resolvedAt: null };
-    if (await models.Report.count({ where: content })) return;
+  context.db.transaction(async () => {
+    const { db, jobs, rateLimits } = context;
+    if (userId === reporterId) throw invalid("id", "You can't report yourself");
+    const [reporter] = await db.prepared(sql`SELECT id ${fromHeldAccount(reporterId)}`);
+    if (!reporter) throw signInExpired();
+    const id = newId();
+    const [filed] = await db.prepared(sql`
+      INSERT INTO reports (id, reporter_id, user_id, shot_id, reason, note)
+      SELECT ${id}, ${reporterId}, ${userId}, ${shotId}, ${reason}, ${note}
+      WHERE NOT EXISTS (
+        SELECT FROM reports
+        WHERE reporter_id = ${reporterId} AND user_id = ${userId} AND resolved_at IS NULL
+          AND shot_id IS NOT DISTINCT FROM ${shotId} AND reason = ${reason} AND note = ${note}
+      ) RETURNING id`);
+    if (!filed) return;
     await rateLimits.spend("reportsPerDay", reporterId);
-    const { id } = await models.Report.create(content);
     await jobs.enqueue(mailReportJob, { id });
   });
 
@@ -57,7 +68,7 @@ export const reportShot = async (
   shotId: string,
   complaint: Complaint,
 ): Promise<void> => {
-  const [target] = await context.db.query<Target>(sql`
+  const [target] = await context.db.prepared<Target>(sql`
     SELECT shots.id AS "shotId", owner_id AS "userId" FROM shots JOIN users ON users.id = owner_id
     WHERE shots.id = ${shotId} AND status = 'published' AND standing = 'active'`);
   if (!target) throw shotUnavailable();

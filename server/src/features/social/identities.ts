@@ -1,6 +1,7 @@
 import type { Provider } from "@tackwall/contract/vocabulary";
+import sql from "sql-template-tag";
 import type { Context } from "#server/context";
-import type { UserRow } from "#server/db/models/user";
+import type { Account } from "#server/features/auth/service";
 import { invalid } from "#server/http/errors";
 import { seal, unseal } from "#server/secrets";
 import { MINUTE } from "#server/time";
@@ -11,21 +12,23 @@ const TICKET_SECONDS = 30 * MINUTE;
 export type Person = { provider: Provider; subject: string; name: string; sealedToken?: string };
 
 export const findLinkedAccount = async (
-  { models }: Context,
+  { db }: Context,
   { provider, subject }: Person,
-): Promise<UserRow | undefined> => {
-  const identity = await models.Identity.findOne({ where: { provider, subject } });
-  const user = identity && (await models.User.findByPk(identity.userId));
-  return user && user.standing !== "deleted" ? user : undefined;
+): Promise<Account | undefined> => {
+  const [account] = await db.prepared<Account>(sql`
+    SELECT id, standing FROM identities JOIN users ON users.id = user_id
+    WHERE provider = ${provider} AND subject = ${subject} AND standing <> 'deleted'`);
+  return account;
 };
 
 export const linkIdentity = async (
   { models }: Context,
-  user: UserRow,
+  user: Account,
   { provider, subject, name, sealedToken }: Person,
 ): Promise<void> => {
   await models.Identity.upsert({ provider, subject, sealedToken, userId: user.id });
-  if (!user.displayName) await user.update({ displayName: name });
+  if (name)
+    await models.User.update({ displayName: name }, { where: { id: user.id, displayName: "" } });
 };
 
 /** Carries a person whose address is still unproven through the e-mail code step. */

@@ -3,6 +3,7 @@ import { FIELDS } from "@tackwall/contract/fields";
 import { APP_SCHEME, AUTH_RETURN_PATH, relayPath } from "@tackwall/contract/links";
 import { firstCharacters } from "@tackwall/contract/text";
 import type { Provider } from "@tackwall/contract/vocabulary";
+import sql from "sql-template-tag";
 import { z } from "zod";
 import type { Context } from "#server/context";
 import { ApiError, invalid } from "#server/http/errors";
@@ -112,12 +113,12 @@ export const spendRelay = async (
   context: Context,
   { provider, code, redirectUri, codeVerifier }: RelayProof,
 ): Promise<Grant & { name: string }> => {
-  const { Relay } = context.models;
   const challenge = createHash("sha256").update(codeVerifier).digest("base64url");
-  const where = { codeHash: hashOf(context, code), provider, redirectUri, challenge };
-  const relay = await Relay.findOne({ where });
-  if (!relay || relay.expiresAt <= new Date() || !(await Relay.destroy({ where })))
-    throw signInRefused();
-  const { nonce, name } = relay;
-  return { code, codeVerifier, nonce, name, callbackUrl: callbackUrlOf(context, provider) };
+  const [relay] = await context.db.prepared<{ nonce: string; name: string }>(sql`
+    DELETE FROM relays
+    WHERE code_hash = ${hashOf(context, code)} AND provider = ${provider}
+      AND redirect_uri = ${redirectUri} AND challenge = ${challenge} AND expires_at > ${new Date()}
+    RETURNING nonce, name`);
+  if (!relay) throw signInRefused();
+  return { ...relay, code, codeVerifier, callbackUrl: callbackUrlOf(context, provider) };
 };

@@ -1,3 +1,4 @@
+import sql from "sql-template-tag";
 import type { Context } from "#server/context";
 import type { Job } from "#server/jobs/job";
 import { seal, unseal } from "#server/secrets";
@@ -20,12 +21,11 @@ export const revokeAppleTokenJob: Job<{ sealedToken: string }> = {
 };
 
 /** Cuts an account off from its providers. Apple requires that its token is revoked as well. */
-export const unlinkIdentities = async (
-  { jobs, models }: Context,
-  userId: string,
-): Promise<void> => {
-  for (const { sealedToken } of await models.Identity.findAll({ where: { userId } })) {
+export const unlinkIdentities = async ({ db, jobs }: Context, userId: string): Promise<void> => {
+  const identities = await db.prepared<{ sealedToken: string | null }>(
+    sql`DELETE FROM identities WHERE user_id = ${userId} RETURNING sealed_token AS "sealedToken"`,
+  );
+  for (const { sealedToken } of identities) {
     if (sealedToken) await jobs.enqueue(revokeAppleTokenJob, { sealedToken });
   }
-  await models.Identity.destroy({ where: { userId } });
 };
