@@ -171,7 +171,7 @@ test("Acceptance 8: a PNG shows progress, opens its details and tops Recent", as
   await describeShot(page, mediaCase("plain.png"), "Onboarding");
   await field(page, "Tags").fill("#Finance, iOS");
 
-  const release = await holdRequests(page, "**/api/shots");
+  const release = await holdRequests(page, "**/api/shots?wait=true");
   await button(page, "Publish").tap();
   await expect(page.getByRole("progressbar", { name: "Upload progress" })).toHaveAttribute(
     "aria-valuenow",

@@ -179,7 +179,7 @@ test("axe finds nothing on a member's screens", async ({ page, site, signInAs })
   await enter("upload-details", button(page, "Next"), "New shot");
   await field(page, "Title").fill("Dunes");
   await button(page, "Print").tap();
-  await holdRequests(page, "**/api/shots");
+  await holdRequests(page, "**/api/shots?wait=true");
   await enter("upload-progress", button(page, "Publish"), "New shot");
 
   await visit(page, "/me");

@@ -96,9 +96,9 @@ test("cutting each step and losing each reply still gives exactly one shot", asy
       async (route: Route) =>
         route.fetch({ postData: mediaCase("plain.jpg") }).then(() => route.abort()),
     ],
-    ["**/api/shots", cut],
-    ["**/api/shots", loseReply],
-    ["**/api/shots", loseReply],
+    ["**/api/shots?wait=true", cut],
+    ["**/api/shots?wait=true", loseReply],
+    ["**/api/shots?wait=true", loseReply],
     ["**/api/shots/*", loseReply],
   ] as const;
 

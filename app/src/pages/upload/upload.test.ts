@@ -115,7 +115,7 @@ test("a draft and its file survive the app being killed at each step, and end as
   };
   await killedAt(/^PUT \/api\/uploads/, "hangs", () => press("Publish"));
   await killedAt(/^PUT \/api\/uploads/, "reply hangs", launchApp);
-  await killedAt(/^POST \/api\/shots$/, "reply hangs", launchApp);
+  await killedAt(/^POST \/api\/shots\?/, "reply hangs", launchApp);
 
   phone.mishap = () => false;
   await launchApp();
