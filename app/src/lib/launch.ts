@@ -1,7 +1,7 @@
 import { reloadActivity } from "@/lib/api/activity";
+import { loadTransport } from "@/lib/api/api";
 import { cachePageData } from "@/lib/api/cache/page-data";
 import { restoreCache } from "@/lib/api/cache/stored-cache";
-import { connectApi } from "@/lib/api/http";
 import { forgetCode } from "@/lib/auth/awaited-code";
 import { currentAccount, onAccountLeft, useExpiry, useSession } from "@/lib/auth/session";
 import { startCrashReports } from "@/lib/device/crash-reports";
@@ -10,7 +10,7 @@ import { enquiryDrafts } from "@/lib/drafts/enquiry-draft";
 import { watchBrowserBack } from "@/lib/navigation/browser-exit";
 import { readPageData } from "@/lib/navigation/first-paint";
 import { pushGateway } from "@/lib/push/installed-gateway";
-import { loadDeviceStores } from "@/lib/storage/device-store";
+import { loadDeviceStores } from "@/lib/storage/load-stores";
 import { useSettings } from "@/lib/storage/settings";
 import { showToast } from "@/lib/toast";
 import { loadFonts } from "@/theme/fonts";
@@ -27,7 +27,8 @@ export const launch = async (): Promise<void> => {
   // First, because configuring NetInfo drops the listener that Bugsnag adds.
   watchNetwork();
   startCrashReports();
-  connectApi();
+  // After a failure here, the first request tries again.
+  loadTransport().catch(() => {});
   watchBrowserBack();
   onAccountLeft(forgetTypedText);
   useSession.subscribe(({ account }) => account && forgetCode());

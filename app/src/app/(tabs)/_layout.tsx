@@ -8,11 +8,18 @@ import { useLayout } from "@/theme/useLayout";
 
 const TabsLayout = (): ReactNode => {
   const { isWide } = useLayout();
+  const Bar = isWide ? TopNav : TabBar;
   return (
     <UnderTopNavContext value={isWide}>
       <Tabs
         backBehavior="fullHistory"
-        tabBar={(tabs) => (isWide ? <TopNav {...tabs} /> : <TabBar {...tabs} />)}
+        tabBar={({ state: { routes, index }, navigation }) => (
+          <Bar
+            currentName={routes[index]?.name}
+            currentKey={routes[index]?.key}
+            navigation={navigation}
+          />
+        )}
         screenLayout={({ children }) => <TabPane>{children}</TabPane>}
         screenOptions={{ headerShown: false, tabBarPosition: isWide ? "top" : "bottom" }}
       >

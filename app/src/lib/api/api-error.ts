@@ -1,4 +1,4 @@
-import { isAxiosError } from "axios";
+import type { AxiosResponse } from "axios";
 import { t } from "@/lib/i18n/translate";
 import type { ErrorReply } from "./generated/types.gen";
 
@@ -8,8 +8,7 @@ export class RequestError extends Error {
   readonly status?: number;
   readonly reply?: ErrorReply["error"];
 
-  constructor(cause: unknown) {
-    const response = isAxiosError<Partial<ErrorReply> | null>(cause) ? cause.response : undefined;
+  constructor(response?: AxiosResponse<Partial<ErrorReply> | null>) {
     const reply = response?.data?.error;
     super(reply?.message ?? t("common.unreachable"));
     this.status = response?.status;

@@ -10,6 +10,7 @@ import { recheckNetwork } from "@/lib/device/network";
 import { API_URL } from "@/lib/site";
 import { RequestError } from "./api-error";
 import { client } from "./generated/client.gen";
+import * as sdk from "./generated/sdk.gen";
 import { renewAccess } from "./renewal";
 
 const TIMEOUT_MS = 10_000;
@@ -46,10 +47,15 @@ const repeatOrExplain = async (error: unknown): Promise<AxiosResponse> => {
     return http.request(repeat);
   }
   if (!error.response) recheckNetwork();
-  throw new RequestError(error);
+  throw new RequestError(error.response);
 };
 
 http.interceptors.request.use(attachToken);
 http.interceptors.response.use(undefined, repeatOrExplain);
 
-export const connectApi = (): void => void client.setConfig({ baseURL: API_URL, axios: http });
+client.setConfig({ baseURL: API_URL, axios: http });
+
+export const operations = sdk;
+
+/** For addresses outside the API: it sends no token and has no time limit. */
+export const plainHttp = axios;

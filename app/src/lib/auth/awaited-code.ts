@@ -4,7 +4,9 @@ import { deviceStore } from "@/lib/storage/device-store";
 const CODE_LIFE_MS = LIMITS.codeMinutes * 60_000;
 
 // A phone may drop the page while its owner is in the mail app. The code that they fetch must still work.
-const awaitedCode = deviceStore<{ email?: string; until: number }>("tackwall.code", { until: 0 });
+export const awaitedCode = deviceStore<{ email?: string; until: number }>("tackwall.code", {
+  until: 0,
+});
 
 export const awaitedAddress = (): string | undefined => {
   const { email, until } = awaitedCode.getState();

@@ -1,7 +1,8 @@
 import { router } from "expo-router";
 import { confirmOnline } from "@/lib/device/network";
 import { afterGoingBack } from "@/lib/navigation/browser-exit";
-import { currentAccount } from "./session";
+import { currentAccount, useExpiry, useSession } from "./session";
+import { vault } from "./vault";
 
 const waiting: (() => void)[] = [];
 
@@ -13,6 +14,12 @@ export const openSignIn = (): Promise<void> =>
 
 export const signInClosed = (): void => {
   for (const resolve of waiting.splice(0)) afterGoingBack(resolve);
+};
+
+export const endSession = async (): Promise<void> => {
+  useSession.setState({ account: null });
+  useExpiry.setState({ isExpired: false });
+  await vault.clear();
 };
 
 /** Runs the action now for a member, and for anyone else once they have become one. */

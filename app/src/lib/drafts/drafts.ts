@@ -29,7 +29,7 @@ export const FILE_EXTENSIONS = {
   "video/quicktime": "mov",
 } as const;
 
-const useDraftStore = deviceStore<{ drafts: Draft[] }>("tackwall.drafts", { drafts: [] });
+export const useDraftStore = deviceStore<{ drafts: Draft[] }>("tackwall.drafts", { drafts: [] });
 
 export const useDrafts = (): Draft[] => {
   const accountId = useAccount()?.id;

@@ -3,13 +3,15 @@ import { create, type StoreApi, type UseBoundStore } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { onChangeElsewhere } from "./other-tabs";
 
-const loaders: (() => unknown)[] = [];
+export type StoreName = `tackwall.${"code" | "drafts" | "enquiries" | "session" | "settings"}`;
+
+export type Stored = { persist: { rehydrate: () => unknown } };
 
 /** State that lasts on this device. Changing its shape needs a new version and a migration. */
 export const deviceStore = <State extends object>(
-  name: string,
+  name: StoreName,
   initial: State,
-): UseBoundStore<StoreApi<State>> => {
+): UseBoundStore<StoreApi<State>> & Stored => {
   const store = create(
     persist(() => initial, {
       name,
@@ -18,9 +20,6 @@ export const deviceStore = <State extends object>(
       skipHydration: true,
     }),
   );
-  loaders.push(store.persist.rehydrate);
   onChangeElsewhere(name, store.persist.rehydrate);
   return store;
 };
-
-export const loadDeviceStores = (): Promise<unknown> => Promise.all(loaders.map((load) => load()));

@@ -1,13 +1,14 @@
-import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
+import { memo } from "react";
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "@/shared/ui/icon/Icon";
 import type { IconName } from "@/shared/ui/icon/icons";
 import { Text } from "@/shared/ui/text/Text";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
 import { themedStyles } from "@/theme/scheme";
 import { BORDER, RADIUS, SPACE } from "@/theme/tokens";
-import { destinationOf, type Place } from "./destinations";
+import { destinationOf, type Place, type TabsProps } from "./destinations";
 import { UnreadBadge } from "./UnreadBadge";
 
 const TABS: [Place, IconName][] = [
@@ -18,9 +19,9 @@ const TABS: [Place, IconName][] = [
   ["profile", "user"],
 ];
 
-export const TabBar = (tabs: BottomTabBarProps): ReactNode => {
+export const TabBar = memo((tabs: TabsProps): ReactNode => {
   const styles = useStyles();
-  const { bottom, left, right } = tabs.insets;
+  const { bottom, left, right } = useSafeAreaInsets();
   return (
     <View
       role="navigation"
@@ -52,7 +53,7 @@ export const TabBar = (tabs: BottomTabBarProps): ReactNode => {
       })}
     </View>
   );
-};
+});
 
 const useStyles = themedStyles((colors) => ({
   bar: {

@@ -1,5 +1,6 @@
-import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
+import { memo } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsMember } from "@/lib/auth/session";
 import { t } from "@/lib/i18n/translate";
 import { Button } from "@/shared/ui/button/Button";
@@ -10,14 +11,14 @@ import { Wordmark } from "@/shared/ui/wordmark/Wordmark";
 import { themedStyles } from "@/theme/scheme";
 import { BORDER, SIZE, SPACE } from "@/theme/tokens";
 import { useLayout } from "@/theme/useLayout";
-import { destinationOf, type Place } from "./destinations";
+import { destinationOf, type Place, type TabsProps } from "./destinations";
 import { UnreadBadge } from "./UnreadBadge";
 
 /** Takes the tab bar's place in a wide window. */
-export const TopNav = (tabs: BottomTabBarProps): ReactNode => {
+export const TopNav = memo((tabs: TabsProps): ReactNode => {
   const styles = useStyles();
   const { gutter } = useLayout();
-  const { top, left, right } = tabs.insets;
+  const { top, left, right } = useSafeAreaInsets();
   const isMember = useIsMember();
   const upload = destinationOf("upload", tabs);
 
@@ -64,7 +65,7 @@ export const TopNav = (tabs: BottomTabBarProps): ReactNode => {
       <Button {...upload.link} label={upload.label} icon="plus" />
     </Row>
   );
-};
+});
 
 const useStyles = themedStyles((colors) => ({
   bar: {

@@ -20,23 +20,25 @@ export type Destination = {
   link: Target & { "aria-current"?: "page" };
 };
 
+/** The open tab and no more of the router's state, so that a bar isn't drawn again for each screen. */
+export type TabsProps = Pick<BottomTabBarProps, "navigation"> & {
+  currentName?: string;
+  currentKey?: string;
+};
+
 /** One entry of the tab bar or the top bar. */
 export const destinationOf = (
   place: Place,
-  { state, navigation }: BottomTabBarProps,
+  { currentName, currentKey, navigation }: TabsProps,
 ): Destination => {
   const { href, group, isForMembers } = PLACES[place];
-  const tab = state.routes.find((route) => route.name === group);
-  const isCurrent = tab === state.routes[state.index];
+  const isCurrent = group === currentName;
 
   const open = (): void => {
-    if (!tab) {
-      goTo(href);
-      return;
-    }
-    // On the current tab, this takes its stack to the first screen and its list to the top.
-    navigation.emit({ type: "tabPress", target: tab.key, canPreventDefault: true });
-    if (!isCurrent) navigation.navigate(tab.name);
+    if (!group) goTo(href);
+    else if (!isCurrent) navigation.navigate(group);
+    // This takes the tab's stack to its first screen, and its list to the top.
+    else navigation.emit({ type: "tabPress", target: currentKey, canPreventDefault: true });
   };
 
   return {

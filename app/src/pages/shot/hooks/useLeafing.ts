@@ -14,14 +14,15 @@ const SHOTS_AHEAD = 4;
 export const useLeafing = (
   shot: ShotSummary,
   portfolio: Portfolio | undefined,
+  mayLoad: boolean,
 ): (Steps & { position: string }) | undefined => {
   const {
     items = [],
     hasMore,
     failure,
     loadMore,
-  } = useDesignerShots(shot.owner.id, portfolio?.category);
-  const profile = useProfile(shot.owner.username).data;
+  } = useDesignerShots(shot.owner.id, portfolio?.category, mayLoad);
+  const profile = useProfile(shot.owner.username, mayLoad).data;
   const total = profile && !portfolio?.category ? profile.shotsCount : `${items.length}+`;
   const index = portfolio ? items.findIndex((item) => item.id === shot.id) : -1;
   const needsMore =

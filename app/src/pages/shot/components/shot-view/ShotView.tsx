@@ -1,47 +1,37 @@
 import { SHOT_LAYOUT } from "@tackwall/contract/tokens";
 import { useIsFocused } from "expo-router";
-import { type ReactNode, useEffect, useRef, useState } from "react";
+import { type ReactNode, useDeferredValue, useEffect, useRef, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import type { PublishedShot, ShotSummary } from "@/lib/api/generated/types.gen";
 import { reportView } from "@/lib/api/shots";
 import { t } from "@/lib/i18n/translate";
-import { MoreFromDesigner } from "@/pages/shot/components/more-from-designer/MoreFromDesigner";
-import { ShotActions } from "@/pages/shot/components/shot-actions/ShotActions";
+import { ShotInfo, type ShotInfoProps } from "@/pages/shot/components/shot-info/ShotInfo";
 import { ShotMedia } from "@/pages/shot/components/shot-media/ShotMedia";
-import { ShotStory } from "@/pages/shot/components/shot-story/ShotStory";
 import { ShotTools } from "@/pages/shot/components/shot-tools/ShotTools";
 import { Swipe } from "@/pages/shot/components/swipe/Swipe";
 import { useLeafing } from "@/pages/shot/hooks/useLeafing";
-import { DesignerRow } from "@/shared/designer/designer-row/DesignerRow";
-import type { Portfolio } from "@/shared/shot/shot-href";
 import { IconButton } from "@/shared/ui/button/IconButton";
 import { Column } from "@/shared/ui/layout/Column";
-import { RetryNotice } from "@/shared/ui/notice/RetryNotice";
 import { Screen } from "@/shared/ui/screen/Screen";
 import { TopBar } from "@/shared/ui/screen/TopBar";
 import { Text } from "@/shared/ui/text/Text";
 import { SPACE } from "@/theme/tokens";
 import { useLayout } from "@/theme/useLayout";
 
-type Props = {
-  summary: ShotSummary;
-  shot?: PublishedShot;
-  portfolio?: Portfolio;
-  onRetry?: () => unknown;
-};
-
 /** Drawn from the card's summary at once, and filled in when the whole shot has come. */
-export const ShotView = ({ summary, shot, portfolio, onRetry }: Props): ReactNode => {
+export const ShotView = (props: ShotInfoProps): ReactNode => {
+  const { summary, shot, portfolio } = props;
   const { id, title } = summary;
   const { width, isWide, gutter } = useLayout();
-  const leafing = useLeafing(summary, portfolio);
+  // The work and its title answer the tap. All else waits for that frame, unless it is known already.
+  const isWhole = useDeferredValue(true, shot !== undefined);
+  const leafing = useLeafing(summary, portfolio, isWhole);
   const isFocused = useIsFocused();
   const [scrolledPast, setScrolledPast] = useState<string>();
   const mediaHeight = useRef(0);
 
   useEffect(() => {
-    if (isFocused) reportView(id);
-  }, [id, isFocused]);
+    if (isFocused && isWhole) reportView(id);
+  }, [id, isFocused, isWhole]);
 
   return (
     <Screen title={t("shot.titleBy", { title, name: summary.owner.displayName })}>
@@ -71,7 +61,7 @@ export const ShotView = ({ summary, shot, portfolio, onRetry }: Props): ReactNod
             />
           </>
         )}
-        <ShotTools key={id} shot={summary} />
+        {isWhole && <ShotTools key={id} shot={summary} />}
       </TopBar>
       <ScrollView
         key={id}
@@ -102,19 +92,7 @@ export const ShotView = ({ summary, shot, portfolio, onRetry }: Props): ReactNod
             <Text variant="display" headingLevel={1}>
               {title}
             </Text>
-            <DesignerRow
-              designer={
-                shot?.owner ?? {
-                  headline: "",
-                  availableForHire: false,
-                  followedByMe: false,
-                  ...summary.owner,
-                }
-              }
-            />
-            <ShotActions summary={summary} isSaved={shot?.savedByMe ?? false} />
-            {shot ? <ShotStory shot={shot} /> : onRetry && <RetryNotice onRetry={onRetry} />}
-            {shot && <MoreFromDesigner shot={summary} portfolio={portfolio} />}
+            {isWhole && <ShotInfo {...props} />}
           </Column>
         </Swipe>
       </ScrollView>
