@@ -1,7 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { type PersistedClient, persistQueryClient } from "@tanstack/query-persist-client-core";
-import type { DehydratedState, InfiniteData } from "@tanstack/react-query";
+import {
+  type PersistedClient,
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from "@tanstack/query-persist-client-core";
+import type { DehydratedState, InfiniteData, Query } from "@tanstack/react-query";
 import { useSession } from "@/lib/auth/session";
 import { queryClient } from "./query-client";
 
@@ -43,6 +47,19 @@ const persister = createAsyncStoragePersister({
   serialize: (stored) => JSON.stringify(bounded(stored)),
 });
 
+const STORAGE = { queryClient, persister, buster: "1" };
+
+const isStored = ({ queryKey: [topic] }: Pick<Query, "queryKey">): boolean =>
+  topic === "feed" || topic === "me";
+
+const storeCache = (): Promise<void> =>
+  persistQueryClientSave({
+    ...STORAGE,
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) => isStored(query) && query.state.data !== undefined,
+    },
+  });
+
 /** Brings back the feeds of the last visit, to show until fresh ones arrive, and keeps storing them. */
 export const restoreCache = async (): Promise<void> => {
   useSession.subscribe(({ account }, { account: before }) => {
@@ -52,17 +69,15 @@ export const restoreCache = async (): Promise<void> => {
     void persister.removeClient();
   });
 
-  const [, restored] = persistQueryClient({
-    queryClient,
-    persister,
-    maxAge: Number.POSITIVE_INFINITY,
-    buster: "1",
-    hydrateOptions: { defaultOptions: { queries: { gcTime: Number.POSITIVE_INFINITY } } },
-    dehydrateOptions: {
-      shouldDehydrateQuery: ({ queryKey: [topic], state }) =>
-        state.data !== undefined && (topic === "feed" || topic === "me"),
-    },
+  // The library's own subscription would write all the feeds again whenever anything is read.
+  queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (type === "updated" && isStored(query)) void storeCache();
   });
-  await restored;
+
+  await persistQueryClientRestore({
+    ...STORAGE,
+    maxAge: Number.POSITIVE_INFINITY,
+    hydrateOptions: { defaultOptions: { queries: { gcTime: Number.POSITIVE_INFINITY } } },
+  });
   await queryClient.invalidateQueries();
 };
