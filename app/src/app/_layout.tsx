@@ -1,5 +1,6 @@
 import { SplashScreen, Stack } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
+import { preloadDeferred } from "@/deferred/preload";
 import { useAccount } from "@/lib/auth/session";
 import { resumePublishing } from "@/lib/drafts/publisher";
 import { launch } from "@/lib/launch";
@@ -15,6 +16,7 @@ export const ErrorBoundary = CrashScreen;
 
 void SplashScreen.preventAutoHideAsync();
 const launched = launch();
+preloadDeferred();
 
 const RootLayout = (): ReactNode => {
   const [isReady, setIsReady] = useState(false);

@@ -1,4 +1,4 @@
 import type { ReactNode } from "react";
-import { SignInScreen } from "@/pages/auth/screens/SignInScreen";
+import { Deferred } from "@/deferred/deferred";
 
-export default (): ReactNode => <SignInScreen />;
+export default (): ReactNode => <Deferred.SignInScreen />;

@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { UploadScreen } from "@/pages/upload/screens/UploadScreen";
+import { Deferred } from "@/deferred/deferred";
 import { MembersOnly } from "@/shared/navigation/MembersOnly";
 
 const UploadRoute = (): ReactNode => (
   <MembersOnly>
-    <UploadScreen draftId={useLocalSearchParams<{ draft?: string }>().draft} />
+    <Deferred.UploadScreen draftId={useLocalSearchParams<{ draft?: string }>().draft} />
   </MembersOnly>
 );
 

@@ -25,6 +25,8 @@ for (const [owner, names] of NOT_IN_HERMES) {
 // Babel writes this into the code that it compiles. Expo Router's is left as it is.
 Object.assign(process.env, { EXPO_OS: process.env.EXPO_OS, EXPO_ROUTER_IMPORT_MODE: "sync" });
 Object.assign(File.prototype, { upload: uploadFromDisk });
+// React Native has this, and its Jest preset doesn't.
+Object.assign(globalThis, { requestIdleCallback: (task: () => void) => setTimeout(task) });
 configure({ asyncUtilTimeout: 60_000 });
 mockNativeViews();
 prepareProcesses();

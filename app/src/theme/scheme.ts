@@ -11,9 +11,10 @@ export const useColors = (): Colors => PALETTES[use(SchemeContext)];
 export const themedStyles = <Styles extends StyleSheet.NamedStyles<Styles>>(
   describe: (colors: Colors) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): (() => Styles) => {
-  const sheets = {
-    dark: StyleSheet.create(describe(PALETTES.dark)),
-    light: StyleSheet.create(describe(PALETTES.light)),
+  const sheets: Partial<Record<Scheme, Styles>> = {};
+  return () => {
+    const scheme = use(SchemeContext);
+    sheets[scheme] ??= StyleSheet.create(describe(PALETTES[scheme]));
+    return sheets[scheme];
   };
-  return () => sheets[use(SchemeContext)];
 };

@@ -1,4 +1,4 @@
 import type { ReactNode } from "react";
-import { ProviderReturnScreen } from "@/pages/auth/screens/ProviderReturnScreen";
+import { Deferred } from "@/deferred/deferred";
 
-export default (): ReactNode => <ProviderReturnScreen />;
+export default (): ReactNode => <Deferred.ProviderReturnScreen />;

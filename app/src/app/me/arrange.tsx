@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { ArrangeScreen } from "@/pages/studio/screens/ArrangeScreen";
+import { Deferred } from "@/deferred/deferred";
 import { MembersOnly } from "@/shared/navigation/MembersOnly";
 
 export default (): ReactNode => (
   <MembersOnly>
-    <ArrangeScreen />
+    <Deferred.ArrangeScreen />
   </MembersOnly>
 );

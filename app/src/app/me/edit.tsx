@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { EditProfileScreen } from "@/pages/studio/screens/EditProfileScreen";
+import { Deferred } from "@/deferred/deferred";
 import { MembersOnly } from "@/shared/navigation/MembersOnly";
 
 export default (): ReactNode => (
   <MembersOnly>
-    <EditProfileScreen />
+    <Deferred.EditProfileScreen />
   </MembersOnly>
 );

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { BlocksScreen } from "@/pages/settings/screens/BlocksScreen";
+import { Deferred } from "@/deferred/deferred";
 import { MembersOnly } from "@/shared/navigation/MembersOnly";
 
 export default (): ReactNode => (
   <MembersOnly>
-    <BlocksScreen />
+    <Deferred.BlocksScreen />
   </MembersOnly>
 );

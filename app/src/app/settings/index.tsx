@@ -1,4 +1,4 @@
 import type { ReactNode } from "react";
-import { SettingsScreen } from "@/pages/settings/screens/SettingsScreen";
+import { Deferred } from "@/deferred/deferred";
 
-export default (): ReactNode => <SettingsScreen />;
+export default (): ReactNode => <Deferred.SettingsScreen />;

@@ -1,9 +1,9 @@
 import { useAccount, useSession } from "@/lib/auth/session";
 import type { MediaFile } from "@/lib/media/media-file";
+import { api } from "./api";
 import { queryClient } from "./cache/query-client";
 import { updateRecord } from "./cache/records";
 import { type Remote, useRemote } from "./cache/useRemote";
-import * as api from "./generated/sdk.gen";
 import type { AvatarCrop, Me, ProfileChanges } from "./generated/types.gen";
 import { reserveUpload, uploadFile } from "./upload/upload-file";
 

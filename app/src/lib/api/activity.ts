@@ -1,8 +1,8 @@
 import { currentAccount, useIsMember } from "@/lib/auth/session";
+import { api } from "./api";
 import { queryClient, reload } from "./cache/query-client";
 import { type Paged, usePaged } from "./cache/usePaged";
 import { useRemote } from "./cache/useRemote";
-import * as api from "./generated/sdk.gen";
 import type { ActivityEvent } from "./generated/types.gen";
 
 const BADGE_INTERVAL_MS = 30_000;

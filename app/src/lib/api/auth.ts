@@ -1,11 +1,11 @@
+import { endSession } from "@/lib/auth/gate";
 import { useExpiry } from "@/lib/auth/session";
 import type { ProviderGrant } from "@/lib/auth/useProviderPrompt";
 import { vault } from "@/lib/auth/vault";
 import { rememberMe } from "./account";
+import { api } from "./api";
 import { type Remote, useRemote } from "./cache/useRemote";
-import * as api from "./generated/sdk.gen";
 import type { SignedIn, Site } from "./generated/types.gen";
-import { endSession } from "./renewal";
 
 export const useSite = (): Remote<Site> => useRemote(["site"], (signal) => api.getSite({ signal }));
 

@@ -1,13 +1,13 @@
 import { currentAccount } from "@/lib/auth/session";
 import { t } from "@/lib/i18n/translate";
 import { showToast } from "@/lib/toast";
+import { api } from "./api";
 import { unlessGone } from "./api-error";
 import { reload } from "./cache/query-client";
 import { dropFromLists, updateRecord } from "./cache/records";
 import { type Paged, usePaged } from "./cache/usePaged";
 import { type Remote, useRemote } from "./cache/useRemote";
 import { recount, useWish, useWishes, wish } from "./cache/wishes";
-import * as api from "./generated/sdk.gen";
 import type { Bucket, ShotSummary } from "./generated/types.gen";
 
 export type BucketDetails = Pick<Bucket, "name" | "description">;

@@ -1,7 +1,7 @@
+import { api } from "./api";
 import { unlessGone } from "./api-error";
 import { dropFromLists } from "./cache/records";
 import { type Paged, usePaged } from "./cache/usePaged";
-import * as api from "./generated/sdk.gen";
 import type { Enquiry, NewEnquiry } from "./generated/types.gen";
 
 export const useEnquiries = (): Paged<Enquiry> =>

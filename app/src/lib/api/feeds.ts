@@ -1,7 +1,7 @@
 import type { Category, Feed, TimeWindow } from "@tackwall/contract/vocabulary";
+import { api } from "./api";
 import type { CacheKey } from "./cache/query-client";
 import { type Paged, usePaged } from "./cache/usePaged";
-import * as api from "./generated/sdk.gen";
 import type { Designer, ShotSummary } from "./generated/types.gen";
 
 export type FeedFilters = { category?: Category; window?: Exclude<TimeWindow, "all"> };

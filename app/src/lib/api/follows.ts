@@ -1,9 +1,9 @@
 import { currentAccount } from "@/lib/auth/session";
+import { api } from "./api";
 import { reload } from "./cache/query-client";
 import { updateRecord } from "./cache/records";
 import { type Paged, usePaged } from "./cache/usePaged";
 import { recount, useWish, wish } from "./cache/wishes";
-import * as api from "./generated/sdk.gen";
 import type { Designer, User } from "./generated/types.gen";
 
 export type Relation = "followers" | "following";

@@ -1,18 +1,12 @@
-import { openSignIn } from "@/lib/auth/gate";
-import { useExpiry, useSession } from "@/lib/auth/session";
+import { endSession, openSignIn } from "@/lib/auth/gate";
+import { useExpiry } from "@/lib/auth/session";
 import { vault } from "@/lib/auth/vault";
+import { api } from "./api";
 import { hasStatus } from "./api-error";
-import { refreshTokens } from "./generated/sdk.gen";
-
-export const endSession = async (): Promise<void> => {
-  useSession.setState({ account: null });
-  useExpiry.setState({ isExpired: false });
-  await vault.clear();
-};
 
 const refreshOrSignIn = async (): Promise<void> => {
   try {
-    const { data } = await refreshTokens({
+    const { data } = await api.refreshTokens({
       body: { refreshToken: (await vault.read())?.refreshToken },
     });
     await vault.write(data);

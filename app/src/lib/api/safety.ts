@@ -1,7 +1,7 @@
+import { api } from "./api";
 import { queryClient } from "./cache/query-client";
 import { updateRecord } from "./cache/records";
 import { type Paged, usePaged } from "./cache/usePaged";
-import * as api from "./generated/sdk.gen";
 import type { Designer, NewReport, User } from "./generated/types.gen";
 
 export type ReportTarget = { kind: "shot" | "user"; id: string };

@@ -1,9 +1,9 @@
+import { api } from "./api";
 import { unlessGone } from "./api-error";
 import { reload } from "./cache/query-client";
 import { dropFromLists, findRecord, updateRecord } from "./cache/records";
 import { type Remote, useRemote } from "./cache/useRemote";
 import { recount, useWish, wish } from "./cache/wishes";
-import * as api from "./generated/sdk.gen";
 import type { CreateShotData, Shot, ShotSummary } from "./generated/types.gen";
 
 export const PROCESSING_POLL_MS = 2000;

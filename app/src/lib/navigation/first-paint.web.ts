@@ -71,9 +71,11 @@ export const takeOverFirstPaint = async (): Promise<void> => {
   if (!paint || !app) return;
 
   app.inert = true;
+  // A list draws its cards once the effects, this one among them, have run.
+  await Promise.resolve();
   for (let frame = 0; frame < PATIENCE_FRAMES; frame++) {
-    await nextFrame();
     if (followScroll(app, paint) && !isLoading(app) && hasSamePictures(app, paint)) break;
+    await nextFrame();
   }
 
   const focused = paint.querySelector(":focus");

@@ -3,9 +3,12 @@ import { FIRST_PAINT_ID, PRESSED_CLASS } from "@tackwall/contract/first-paint";
 import { SETTINGS_STORAGE_KEY } from "@tackwall/contract/palette";
 import { SPACE } from "@tackwall/contract/tokens";
 
+const AFTER_FIRST_PAINT_MS = 500;
+
 /**
  * Runs before anything is drawn. It applies the chosen theme, scrolls a chosen chip into view as the
- * app will, and notes a press that comes before the app.
+ * app will, and notes a press that comes before the app. It also has the browser read its locale data,
+ * which is slow the first time, while the app's script is still on its way.
  */
 export const EARLY_SCRIPT = `
 try {
@@ -18,6 +21,7 @@ document.addEventListener("readystatechange", () => {
       if (overflow > 0) chip.parentNode.scrollLeft = overflow + ${2 * SPACE.xxl};
     }).observe(chip);
   }
+  setTimeout(() => [new Intl.Collator(), new Intl.PluralRules("en")], ${AFTER_FIRST_PAINT_MS});
 }, { once: true });
 addEventListener("click", ({ target }) => {
   for (const button of document.querySelectorAll("#${FIRST_PAINT_ID} button")) {

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { ActivityScreen } from "@/pages/activity/screens/ActivityScreen";
+import { Deferred } from "@/deferred/deferred";
 import { MembersOnly } from "@/shared/navigation/MembersOnly";
 
 export default (): ReactNode => (
   <MembersOnly>
-    <ActivityScreen />
+    <Deferred.ActivityScreen />
   </MembersOnly>
 );

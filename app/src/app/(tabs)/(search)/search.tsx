@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { SearchScreen } from "@/pages/search/screens/SearchScreen";
+import { Deferred } from "@/deferred/deferred";
 
 const SearchRoute = (): ReactNode => (
-  <SearchScreen query={String(useLocalSearchParams().q ?? "")} />
+  <Deferred.SearchScreen query={String(useLocalSearchParams().q ?? "")} />
 );
 
 export default SearchRoute;

@@ -1,12 +1,12 @@
 import { shotIdIn } from "@tackwall/contract/links";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { EditShotScreen } from "@/pages/shot/screens/EditShotScreen";
+import { Deferred } from "@/deferred/deferred";
 import { MembersOnly } from "@/shared/navigation/MembersOnly";
 
 const EditShotRoute = (): ReactNode => (
   <MembersOnly>
-    <EditShotScreen id={shotIdIn(useLocalSearchParams<{ shot: string }>().shot)} />
+    <Deferred.EditShotScreen id={shotIdIn(useLocalSearchParams<{ shot: string }>().shot)} />
   </MembersOnly>
 );
 

@@ -1,7 +1,7 @@
+import { api } from "@/lib/api/api";
 import { hasStatus, unlessGone } from "@/lib/api/api-error";
 import { queryClient, reload } from "@/lib/api/cache/query-client";
 import { useRemote } from "@/lib/api/cache/useRemote";
-import * as api from "@/lib/api/generated/sdk.gen";
 import type { PublishedShot, Shot, UnpublishedShot } from "@/lib/api/generated/types.gen";
 import type { ShotDetails } from "@/lib/api/shots";
 import { PROCESSING_POLL_MS } from "@/lib/api/shots";

@@ -1,4 +1,4 @@
-import axios from "axios";
+import { loadTransport } from "@/lib/api/api";
 import type { UploadTarget } from "@/lib/api/generated/types.gen";
 import { blobAt } from "@/lib/media/blobs";
 import type { Transfer } from "./send-bytes";
@@ -8,7 +8,8 @@ export const sendBytes = async (
   uri: string,
   { signal, onProgress }: Transfer,
 ): Promise<number> => {
-  const { status } = await axios.request({
+  const { plainHttp } = await loadTransport();
+  const { status } = await plainHttp.request({
     ...target,
     data: await blobAt(uri),
     signal,

@@ -1,5 +1,5 @@
 import type { MediaPurpose } from "@tackwall/contract/media-rules";
-import { createMedia } from "@/lib/api/generated/sdk.gen";
+import { api } from "@/lib/api/api";
 import type { UploadTarget } from "@/lib/api/generated/types.gen";
 import { useForeground } from "@/lib/device/foreground";
 import { t } from "@/lib/i18n/translate";
@@ -13,7 +13,7 @@ export const reserveUpload = async (
   purpose: MediaPurpose,
   signal?: AbortSignal,
 ): Promise<{ id: string; upload: UploadTarget }> =>
-  (await createMedia({ signal, body: { mime, sizeBytes, purpose } })).data;
+  (await api.createMedia({ signal, body: { mime, sizeBytes, purpose } })).data;
 
 /** An upload may take any time, as long as it keeps moving. */
 export const uploadFile = async (

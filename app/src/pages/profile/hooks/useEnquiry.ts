@@ -10,18 +10,17 @@ import { type Action, useWrite } from "@/shared/hooks/useAction";
 import { submitWith } from "@/shared/ui/field/submit-with";
 
 type EnquiryFlow = {
-  step: "write" | "prove" | "sent" | undefined;
+  step: "write" | "prove" | "sent";
   control: Control<EnquiryValues>;
   proof: EmailProof;
   send: Action<[]>;
   write: () => void;
   submit: () => void;
-  close: () => void;
 };
 
 /** A visitor writes first and proves their address afterwards. Someone signed in skips that. */
 export const useEnquiry = (designer: User): EnquiryFlow => {
-  const [step, setStep] = useState<EnquiryFlow["step"]>();
+  const [step, setStep] = useState<EnquiryFlow["step"]>("write");
   const { id } = designer;
   const blank: EnquiryValues = {
     workType: designer.availability.workTypes[0] ?? "freelance",
@@ -73,6 +72,5 @@ export const useEnquiry = (designer: User): EnquiryFlow => {
     send,
     write: () => setStep("write"),
     submit: submitWith(handleSubmit, advance),
-    close: () => setStep(undefined),
   };
 };

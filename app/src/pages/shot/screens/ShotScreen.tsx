@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
+import { Deferred } from "@/deferred/deferred";
 import { useShot } from "@/lib/api/shots";
 import { t } from "@/lib/i18n/translate";
 import { ShotView } from "@/pages/shot/components/shot-view/ShotView";
 import { missingShot } from "@/pages/shot/missing-shot";
 import { Unloaded } from "@/shared/navigation/Unloaded";
-import { UnpublishedRow } from "@/shared/shot/pending-row/UnpublishedRow";
 import type { Portfolio } from "@/shared/shot/shot-href";
 import { ColumnScreen } from "@/shared/ui/screen/ColumnScreen";
 import { Bone } from "@/shared/ui/skeleton/Bone";
@@ -17,7 +17,7 @@ export const ShotScreen = ({ id, portfolio }: { id: string; portfolio?: Portfoli
   if (shot && shot.status !== "published") {
     return (
       <ColumnScreen title={t("shot.unpublished")}>
-        <UnpublishedRow shot={shot} />
+        <Deferred.UnpublishedRow shot={shot} />
       </ColumnScreen>
     );
   }

@@ -1,9 +1,9 @@
 import { thumbnailAnchor } from "@tackwall/contract/media-rules";
-import { Image } from "expo-image";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { type Draft, useDraftUri } from "@/lib/drafts/drafts";
 import { LoopingVideo } from "@/shared/ui/looping-video/LoopingVideo";
+import { Picture } from "@/shared/ui/picture/Picture";
 import { themedStyles } from "@/theme/scheme";
 import { RADIUS, THUMBNAIL_RATIO } from "@/theme/tokens";
 
@@ -20,12 +20,10 @@ export const DraftPicture = ({ draft, width, isWhole }: Props): ReactNode => {
         (kind === "video" ? (
           <LoopingVideo uri={uri} fit={fit} isPlaying={isWhole === true} isMuted />
         ) : (
-          <Image
-            source={uri}
-            contentFit={fit}
-            contentPosition={isWhole ? "center" : thumbnailAnchor({ width: across, height })}
-            accessibilityLabel=""
-            style={StyleSheet.absoluteFill}
+          <Picture
+            uri={uri}
+            fit={fit}
+            anchor={isWhole ? "center" : thumbnailAnchor({ width: across, height })}
           />
         ))}
     </View>

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
-import Svg, { Path } from "react-native-svg";
+import { Path, Svg } from "react-native-svg";
 import { useColors } from "@/theme/scheme";
 import { AVATAR_SIZE, FIXED_COLORS } from "@/theme/tokens";
 import { BURST_MS } from "./timing";

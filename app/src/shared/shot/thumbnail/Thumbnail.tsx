@@ -1,8 +1,8 @@
 import { groundOf } from "@tackwall/contract/palette";
-import { Image } from "expo-image";
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { CardMedia } from "@/lib/api/generated/types.gen";
+import { Picture } from "@/shared/ui/picture/Picture";
 import { themedStyles } from "@/theme/scheme";
 import { BORDER, RADIUS, THUMBNAIL_RATIO } from "@/theme/tokens";
 
@@ -18,13 +18,7 @@ export const Thumbnail = ({ media, label = "", isFilling, children }: Props): Re
         isFilling ? styles.filling : styles.proportioned,
       ]}
     >
-      <Image
-        source={media.thumbUrl}
-        recyclingKey={media.thumbUrl}
-        accessibilityLabel={label}
-        draggable={false}
-        style={StyleSheet.absoluteFill}
-      />
+      <Picture uri={media.thumbUrl} label={label} />
       <View style={[StyleSheet.absoluteFill, styles.edge]} />
       {children}
     </View>

@@ -1,7 +1,7 @@
 import { monogramOf } from "@tackwall/contract/format";
-import { Image } from "expo-image";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
+import { Picture } from "@/shared/ui/picture/Picture";
 import { Text } from "@/shared/ui/text/Text";
 import { themedStyles } from "@/theme/scheme";
 import { AVATAR_SIZE, RADIUS } from "@/theme/tokens";
@@ -16,12 +16,7 @@ export const Avatar = ({ person: { displayName, avatarUrl }, size }: Props): Rea
   return (
     <View aria-hidden style={[useStyles().circle, { width: side, height: side }]}>
       {avatarUrl ? (
-        <Image
-          source={avatarUrl}
-          recyclingKey={avatarUrl}
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-        />
+        <Picture uri={avatarUrl} />
       ) : (
         <Text
           variant="title"

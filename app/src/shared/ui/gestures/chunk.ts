@@ -1,4 +1,3 @@
-import { PanZoom } from "./PanZoom";
-import { SortableRows } from "./SortableRows";
-
-export const CHUNK = { PanZoom, SortableRows };
+// biome-ignore-all lint/performance/noBarrelFile: Metro would move what several chunks share into the first load.
+export { PanZoom } from "./PanZoom";
+export { SortableRows } from "./SortableRows";

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import Svg, { Circle, Rect } from "react-native-svg";
+import { Circle, Rect, Svg } from "react-native-svg";
 import { t } from "@/lib/i18n/translate";
 import { Row } from "@/shared/ui/layout/Row";
 import { Text } from "@/shared/ui/text/Text";

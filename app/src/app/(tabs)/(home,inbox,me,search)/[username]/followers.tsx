@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { RelationsScreen } from "@/pages/profile/screens/RelationsScreen";
+import { Deferred } from "@/deferred/deferred";
 
 const FollowersRoute = (): ReactNode => (
-  <RelationsScreen
+  <Deferred.RelationsScreen
     relation="followers"
     username={useLocalSearchParams<{ username: string }>().username}
   />

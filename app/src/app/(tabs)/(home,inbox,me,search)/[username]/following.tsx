@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { RelationsScreen } from "@/pages/profile/screens/RelationsScreen";
+import { Deferred } from "@/deferred/deferred";
 
 const FollowingRoute = (): ReactNode => (
-  <RelationsScreen
+  <Deferred.RelationsScreen
     relation="following"
     username={useLocalSearchParams<{ username: string }>().username}
   />

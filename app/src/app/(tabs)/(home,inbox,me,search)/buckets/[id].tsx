@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { BucketScreen } from "@/pages/bucket/screens/BucketScreen";
+import { Deferred } from "@/deferred/deferred";
 
 const BucketRoute = (): ReactNode => (
-  <BucketScreen id={useLocalSearchParams<{ id: string }>().id} />
+  <Deferred.BucketScreen id={useLocalSearchParams<{ id: string }>().id} />
 );
 
 export default BucketRoute;

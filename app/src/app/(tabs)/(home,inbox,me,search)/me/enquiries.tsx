@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { EnquiriesScreen } from "@/pages/studio/screens/EnquiriesScreen";
+import { Deferred } from "@/deferred/deferred";
 import { MembersOnly } from "@/shared/navigation/MembersOnly";
 
 export default (): ReactNode => (
   <MembersOnly>
-    <EnquiriesScreen />
+    <Deferred.EnquiriesScreen />
   </MembersOnly>
 );

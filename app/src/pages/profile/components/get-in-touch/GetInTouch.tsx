@@ -1,49 +1,13 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
+import { Deferred } from "@/deferred/deferred";
 import type { User } from "@/lib/api/generated/types.gen";
-import { useAccount } from "@/lib/auth/session";
 import { t } from "@/lib/i18n/translate";
-import { EnquiryFields } from "@/pages/profile/form/EnquiryFields";
-import { SenderNameField } from "@/pages/profile/form/SenderNameField";
-import { useEnquiry } from "@/pages/profile/hooks/useEnquiry";
-import { EmailProofFields } from "@/shared/email-proof/EmailProofFields";
-import { TermsNote } from "@/shared/email-proof/TermsNote";
 import { Button } from "@/shared/ui/button/Button";
-import { SubmitButton } from "@/shared/ui/button/SubmitButton";
-import { Notice } from "@/shared/ui/notice/Notice";
-import { Sheet } from "@/shared/ui/sheet/Sheet";
-import { Text } from "@/shared/ui/text/Text";
 
-/** Holds the form itself, so that closing the sheet keeps what was written. */
-export const GetInTouch = ({
-  designer,
-  isMain,
-}: {
-  designer: User;
-  isMain: boolean;
-}): ReactNode => {
-  const enquiry = useEnquiry(designer);
-  const { step, send, proof } = enquiry;
-  const isSignedIn = useAccount() !== null;
-  const sendLabel = t("enquiry.send");
+type Props = { designer: User; isMain: boolean };
 
-  const footers = {
-    write: (
-      <SubmitButton
-        action={send}
-        label={isSignedIn ? sendLabel : t("common.continue")}
-        onPress={enquiry.submit}
-      />
-    ),
-    prove: (
-      <SubmitButton
-        action={proof.action}
-        label={proof.sentTo ? sendLabel : t("auth.sendCode")}
-        onPress={enquiry.submit}
-      />
-    ),
-    sent: <Button label={t("common.done")} onPress={enquiry.close} />,
-  };
-
+export const GetInTouch = ({ designer, isMain }: Props): ReactNode => {
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <Button
@@ -51,34 +15,9 @@ export const GetInTouch = ({
         look={isMain ? "primary" : "outline"}
         icon="mail"
         label={t("enquiry.title")}
-        onPress={enquiry.write}
+        onPress={() => setIsOpen(true)}
       />
-      {step && (
-        <Sheet title={t("enquiry.title")} onClose={enquiry.close} footer={footers[step]}>
-          {step === "write" && <EnquiryFields designer={designer} control={enquiry.control} />}
-          {step === "prove" && (
-            <>
-              <Text color="soft">{t("enquiry.whoFrom")}</Text>
-              <SenderNameField control={enquiry.control} />
-              <EmailProofFields proof={proof} onSubmit={enquiry.submit} />
-              <TermsNote pages={["terms", "privacy"]} />
-              <Button
-                look="quiet"
-                icon="arrowLeft"
-                label={t("enquiry.editMessage")}
-                onPress={enquiry.write}
-              />
-            </>
-          )}
-          {step === "sent" && (
-            <Notice
-              icon="check"
-              title={t("enquiry.sent")}
-              message={t("enquiry.sentDetail", { name: designer.displayName })}
-            />
-          )}
-        </Sheet>
-      )}
+      <Deferred.EnquirySheet designer={designer} isOpen={isOpen} onClose={() => setIsOpen(false)} />
     </>
   );
 };

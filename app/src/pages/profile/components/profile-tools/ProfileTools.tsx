@@ -2,6 +2,7 @@ import { profilePath } from "@tackwall/contract/links";
 import type { Category } from "@tackwall/contract/vocabulary";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
+import { Deferred } from "@/deferred/deferred";
 import type { User } from "@/lib/api/generated/types.gen";
 import { setBlocked } from "@/lib/api/safety";
 import { writeAsMember } from "@/lib/auth/gate";
@@ -9,7 +10,6 @@ import { useIsMe } from "@/lib/auth/session";
 import { shareLink } from "@/lib/device/share";
 import { t } from "@/lib/i18n/translate";
 import { useWrite } from "@/shared/hooks/useAction";
-import { ReportSheet } from "@/shared/report/ReportSheet";
 import { IconButton } from "@/shared/ui/button/IconButton";
 import { MenuRow } from "@/shared/ui/menu-row/MenuRow";
 import { ConfirmSheet } from "@/shared/ui/sheet/ConfirmSheet";
@@ -65,7 +65,7 @@ export const ProfileTools = ({
           </View>
         </Sheet>
       )}
-      {sheet === "report" && <ReportSheet target={{ kind: "user", id }} onClose={close} />}
+      {sheet === "report" && <Deferred.ReportSheet target={{ kind: "user", id }} onClose={close} />}
       {sheet === "block" && (
         <ConfirmSheet
           title={t("safety.blockTitle", { username })}

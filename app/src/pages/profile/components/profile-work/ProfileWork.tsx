@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { Deferred } from "@/deferred/deferred";
 import { useDesignerBuckets } from "@/lib/api/buckets";
 import type { Paged } from "@/lib/api/cache/usePaged";
 import type { Bucket, ShotSummary, User } from "@/lib/api/generated/types.gen";
@@ -8,9 +9,7 @@ import { useDesignerShots, useProfile } from "@/lib/api/profiles";
 import { useIsMe } from "@/lib/auth/session";
 import { BucketCard } from "@/pages/profile/components/bucket-card/BucketCard";
 import { EmptyWork } from "@/pages/profile/components/empty-work/EmptyWork";
-import { OwnerDesk } from "@/pages/profile/components/owner-desk/OwnerDesk";
 import type { ProfileView } from "@/pages/profile/profile-view";
-import { ProfileAbout } from "@/shared/designer/profile-about/ProfileAbout";
 import { CardGrid, type CardGridProps } from "@/shared/paged-list/CardGrid";
 import { CategoryFilter } from "@/shared/shot/category-filter/CategoryFilter";
 import { ShotCard } from "@/shared/shot/shot-card/ShotCard";
@@ -58,7 +57,7 @@ export const ProfileWork = ({ user, view, gutter, header, ...grid }: Props): Rea
       header={
         <>
           {header}
-          {isMine && tab === "shots" && <OwnerDesk gutter={gutter} />}
+          {isMine && tab === "shots" && <Deferred.OwnerDesk gutter={gutter} />}
           <View style={styles.filter}>
             {hasFilter && (
               <CategoryFilter
@@ -74,7 +73,7 @@ export const ProfileWork = ({ user, view, gutter, header, ...grid }: Props): Rea
       empty={
         tab === "about" ? (
           <View style={{ paddingHorizontal: gutter }}>
-            <ProfileAbout user={user} hasIntro />
+            <Deferred.ProfileAbout user={user} hasIntro />
           </View>
         ) : (
           <EmptyWork user={user} view={view} />

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { Deferred } from "@/deferred/deferred";
 import type { User } from "@/lib/api/generated/types.gen";
 import { t } from "@/lib/i18n/translate";
 import { goBack } from "@/lib/navigation/go";
@@ -9,7 +10,6 @@ import { ProfileTabs } from "@/pages/profile/components/profile-tabs/ProfileTabs
 import { ProfileTools } from "@/pages/profile/components/profile-tools/ProfileTools";
 import { ProfileWork } from "@/pages/profile/components/profile-work/ProfileWork";
 import type { ProfileView } from "@/pages/profile/profile-view";
-import { ProfileAbout } from "@/shared/designer/profile-about/ProfileAbout";
 import { ProfileIntro } from "@/shared/designer/profile-intro/ProfileIntro";
 import { IconButton } from "@/shared/ui/button/IconButton";
 import { Column } from "@/shared/ui/layout/Column";
@@ -41,7 +41,7 @@ export const WideProfile = ({ user, view }: { user: User; view: ProfileView }): 
             </Row>
             <ProfileButtons user={user} />
           </View>
-          <ProfileAbout user={user} />
+          <Deferred.ProfileAbout user={user} />
         </ScrollView>
       </View>
       <Column isGrowing style={{ marginRight: endMargin }}>

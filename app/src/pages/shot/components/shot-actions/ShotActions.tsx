@@ -1,12 +1,12 @@
 import { formatCount } from "@tackwall/contract/format";
 import { shotPath } from "@tackwall/contract/links";
 import { type ReactNode, useState } from "react";
+import { Deferred } from "@/deferred/deferred";
 import type { ShotSummary } from "@/lib/api/generated/types.gen";
 import { useLike } from "@/lib/api/shots";
 import { writeAsMember } from "@/lib/auth/gate";
 import { shareLink } from "@/lib/device/share";
 import { t } from "@/lib/i18n/translate";
-import { SaveSheet } from "@/pages/shot/components/save-sheet/SaveSheet";
 import { chooseLike } from "@/shared/shot/choose-like";
 import { Button } from "@/shared/ui/button/Button";
 import { Row } from "@/shared/ui/layout/Row";
@@ -47,7 +47,7 @@ export const ShotActions = ({
         label={t("common.share")}
         onPress={() => shareLink(title, shotPath(summary))}
       />
-      {isSaving && <SaveSheet shotId={id} onClose={() => setIsSaving(false)} />}
+      {isSaving && <Deferred.SaveSheet shotId={id} onClose={() => setIsSaving(false)} />}
     </Row>
   );
 };

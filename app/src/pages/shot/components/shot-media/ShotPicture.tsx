@@ -1,9 +1,9 @@
-import { Image } from "expo-image";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 import type { CardMedia, Media } from "@/lib/api/generated/types.gen";
 import { t } from "@/lib/i18n/translate";
 import { ZoomViewer } from "@/pages/shot/components/zoom-viewer/ZoomViewer";
+import { Picture } from "@/shared/ui/picture/Picture";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
 import { Poster } from "./Poster";
 
@@ -28,13 +28,11 @@ export const ShotPicture = ({
       >
         {!isLoaded && <Poster card={card} />}
         {media && (
-          <Image
-            source={media.lightUrl ?? media.url}
-            accessibilityLabel={label}
-            priority="high"
-            draggable={false}
+          <Picture
+            isMain
+            uri={media.lightUrl ?? media.url}
+            label={label}
             onDisplay={() => setIsLoaded(true)}
-            style={StyleSheet.absoluteFill}
           />
         )}
       </Touchable>

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from "react";
+import { Deferred } from "@/deferred/deferred";
 import type { ShotSummary } from "@/lib/api/generated/types.gen";
 import { deleteShot } from "@/lib/api/shots";
 import { writeAsMember } from "@/lib/auth/gate";
@@ -7,7 +8,6 @@ import { t } from "@/lib/i18n/translate";
 import { goBack } from "@/lib/navigation/go";
 import { showToast } from "@/lib/toast";
 import { useWrite } from "@/shared/hooks/useAction";
-import { ReportSheet } from "@/shared/report/ReportSheet";
 import { IconButton } from "@/shared/ui/button/IconButton";
 import { ConfirmSheet } from "@/shared/ui/sheet/ConfirmSheet";
 
@@ -37,7 +37,7 @@ export const ShotTools = ({ shot: { id, owner } }: { shot: ShotSummary }): React
           onPress={() => writeAsMember(() => setSheet("report"))}
         />
       )}
-      {sheet === "report" && <ReportSheet target={{ kind: "shot", id }} onClose={close} />}
+      {sheet === "report" && <Deferred.ReportSheet target={{ kind: "shot", id }} onClose={close} />}
       {sheet === "delete" && (
         <ConfirmSheet
           title={t("shot.deleteTitle")}

@@ -1,5 +1,4 @@
 import { groundOf } from "@tackwall/contract/palette";
-import { Image } from "expo-image";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -7,6 +6,7 @@ import type { Media } from "@/lib/api/generated/types.gen";
 import { Gestures } from "@/shared/ui/gestures/gestures";
 import { Column } from "@/shared/ui/layout/Column";
 import { Overlay } from "@/shared/ui/overlay/Overlay";
+import { Picture } from "@/shared/ui/picture/Picture";
 import { TopBar } from "@/shared/ui/screen/TopBar";
 import { useColors } from "@/theme/scheme";
 import { SIZE } from "@/theme/tokens";
@@ -50,19 +50,12 @@ export const ZoomViewer = ({
         <TopBar exit="close" onExit={onClose} />
         <Gestures.PanZoom stage={stage} label={label}>
           <View style={[StyleSheet.absoluteFill, { backgroundColor: groundOf(media) }]} />
-          {!isSharp && (
-            <Image
-              source={media.lightUrl ?? media.url}
-              accessibilityLabel=""
-              style={StyleSheet.absoluteFill}
-            />
-          )}
-          <Image
-            source={media.url}
-            allowDownscaling={media.width * media.height > SHARP_PIXELS}
-            accessibilityLabel=""
+          {!isSharp && <Picture uri={media.lightUrl ?? media.url} />}
+          <Picture
+            isMain
+            uri={media.url}
+            isZoomable={media.width * media.height <= SHARP_PIXELS}
             onDisplay={() => setIsSharp(true)}
-            style={StyleSheet.absoluteFill}
           />
         </Gestures.PanZoom>
       </Column>

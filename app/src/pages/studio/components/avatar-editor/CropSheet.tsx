@@ -1,4 +1,3 @@
-import { Image } from "expo-image";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { saveAvatar } from "@/lib/api/account";
@@ -8,6 +7,7 @@ import { useWrite } from "@/shared/hooks/useAction";
 import { SubmitButton } from "@/shared/ui/button/SubmitButton";
 import { Gestures } from "@/shared/ui/gestures/gestures";
 import type { Zoom } from "@/shared/ui/gestures/zoom";
+import { Picture } from "@/shared/ui/picture/Picture";
 import { Sheet } from "@/shared/ui/sheet/Sheet";
 import { FIXED_COLORS, RADIUS, SIZE } from "@/theme/tokens";
 import { cropOf, cropStage } from "./crop";
@@ -42,12 +42,7 @@ export const CropSheet = ({
           label={t("studio.cropHint")}
           onRest={setZoom}
         >
-          <Image
-            source={file.uri}
-            allowDownscaling={false}
-            accessibilityLabel=""
-            style={StyleSheet.absoluteFill}
-          />
+          <Picture isZoomable uri={file.uri} />
         </Gestures.PanZoom>
         <View style={styles.mask}>
           <View style={styles.ring} />
