@@ -11,14 +11,11 @@ type Unread = { unreadCount: number };
 
 /** Counts only what the list shows, or the badge could never be cleared. */
 export const countUnread = async ({ db }: Context, recipientId: string): Promise<Unread> => {
-  const isUnread = sql`recipient_id = ${recipientId} AND NOT is_read`;
-  // Counting all and taking a few away is quicker than checking the actor of each.
   const [row] = await db.prepared<{ count: number }>(sql`
-    SELECT (count(*) - (
-      SELECT count(*) FROM (
-        ${HIDDEN_IDS} UNION SELECT blocked_id FROM blocks WHERE blocker_id = ${recipientId}
-      ) AS unseen JOIN activity_events ON actor_id = unseen.id AND ${isUnread}
-    ))::integer AS count FROM activity_events WHERE ${isUnread}`);
+    SELECT count(*)::integer FROM activity_events
+    WHERE recipient_id = ${recipientId} AND NOT is_read AND actor_id NOT IN (
+      ${HIDDEN_IDS} UNION ALL SELECT blocked_id FROM blocks WHERE blocker_id = ${recipientId}
+    )`);
   return { unreadCount: row?.count ?? 0 };
 };
 
