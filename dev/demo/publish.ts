@@ -57,12 +57,12 @@ const openStudio = async (site: Site, studio: Studio): Promise<string> => {
   return id;
 };
 
-/** Takes over the shot that an interrupted run left, if there is one. */
-const submit = async (site: Site, ownerId: string, { piece }: Posting): Promise<{ id: string }> => {
+/** Gives the shot's id. Takes over the shot that an interrupted run left, if there is one. */
+const submit = async (site: Site, ownerId: string, { piece }: Posting): Promise<string> => {
   const { context } = site;
   const where = { ownerId, title: piece.title, status: ["processing", "published", "failed"] };
   const earlier = await context.models.Shot.findOne({ where });
-  if (earlier) return retryShot(context, ownerId, earlier.id);
+  if (earlier) return retryShot(context, ownerId, earlier.id).then(() => earlier.id);
   const mediaId = await upload(site, ownerId, await render(piece), "shot");
   return createShot(context, ownerId, { ...ShotDetails.parse(piece), mediaId });
 };
@@ -99,7 +99,7 @@ export const publishCatalogue = async (
     return done === queue.length;
   };
   const send = async (posting: Omit<Published, "id">): Promise<void> => {
-    const { id } = await submit(site, posting.ownerId, posting);
+    const id = await submit(site, posting.ownerId, posting);
     submitted.push({ ...posting, id });
     await isFinished();
   };
