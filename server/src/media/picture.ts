@@ -26,21 +26,23 @@ export type Picture = Size & {
   strippedBytes: number;
 };
 
-/** Moves these parts of the file together, over what lay between them. */
-const closeUp = (file: Buffer, parts: Buffer[]): Buffer => {
+/** Gives the parts of a file that are served. There may be millions, so they are never collected. */
+type Essentials = (file: Buffer) => Iterable<Buffer>;
+
+/** Moves the essentials together, over what lay between them. */
+const stripTo = (essentials: Essentials, file: Buffer): Buffer => {
   let end = 0;
-  for (const part of parts) end += part.copy(file, end);
+  for (const part of essentials(file)) end += part.copy(file, end);
   return file.subarray(0, end);
 };
 
-/** `source` is what sharp decodes. It must still hold the orientation, which isn't `kept`. */
-const FORMATS: Partial<Record<MediaMime, (file: Buffer) => { kept: Buffer[]; source: Buffer }>> = {
-  "image/png": (file) => ({ kept: pngEssentials(file), source: withImpliedProfile(file) }),
-  "image/jpeg": (file) => ({ kept: jpegEssentials(file), source: file }),
-  "image/gif": (file) => {
-    const source = closeUp(file, gifEssentials(file));
-    return { kept: [source], source };
-  },
+/** `sourceOf` gives what sharp decodes. It must still hold any orientation, which stripping removes. */
+const FORMATS: Partial<
+  Record<MediaMime, { essentials: Essentials; sourceOf: (file: Buffer) => Buffer }>
+> = {
+  "image/png": { essentials: pngEssentials, sourceOf: withImpliedProfile },
+  "image/jpeg": { essentials: jpegEssentials, sourceOf: (file) => file },
+  "image/gif": { essentials: gifEssentials, sourceOf: (file) => stripTo(gifEssentials, file) },
 };
 
 /** Some cameras write JPEGs that libjpeg grumbles at, though no pixel is missing. */
@@ -54,9 +56,11 @@ export const openPicture = async (
   const file = await original.read();
   // sharp reads SVG and more, so these very bytes are checked before it sees them.
   const mime = requireSupported(sniffMime(file));
-  const prepare = FORMATS[mime];
-  if (!prepare) throw damaged();
-  const { kept, source } = prepare(file);
+  const format = FORMATS[mime];
+  if (!format) throw damaged();
+  let strippedBytes = 0;
+  for (const part of format.essentials(file)) strippedBytes += part.length;
+  const source = format.sourceOf(file);
 
   const metadata = await load(source, { failOn: "error" }).metadata().catch(blameFile);
   const size = metadata.autoOrient;
@@ -74,6 +78,11 @@ export const openPicture = async (
       if (!isHarmless) throw error;
       return use(frameOf({ page, failOn: "error" }));
     });
-  const strippedBytes = kept.reduce((sum, part) => sum + part.length, 0);
-  return { ...size, metadata, decode, strip: () => closeUp(file, kept), strippedBytes };
+  return {
+    ...size,
+    metadata,
+    decode,
+    strip: () => stripTo(format.essentials, file),
+    strippedBytes,
+  };
 };

@@ -30,13 +30,13 @@ const isKept = (block: Buffer): boolean =>
   (block[1] === APPLICATION && LOOP_LABELS.includes(block.toString("latin1", 3, 14)));
 
 /** The parts that hold frames, their delays and the loop count. Throws when the file is cut off. */
-export const gifEssentials = (file: Buffer): Buffer[] => {
+export function* gifEssentials(file: Buffer): Generator<Buffer> {
   let start = HEADER_BYTES + paletteBytes(file[10]);
-  const kept = [file.subarray(0, start)];
+  yield file.subarray(0, start);
   while (file[start] !== TRAILER) {
     const block = file.subarray(start, endOfBlock(file, start));
-    if (isKept(block)) kept.push(block);
+    if (isKept(block)) yield block;
     start += block.length;
   }
-  return [...kept, file.subarray(start, start + 1)];
-};
+  yield file.subarray(start, start + 1);
+}

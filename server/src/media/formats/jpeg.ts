@@ -33,8 +33,8 @@ const isKept = (code: number, segment: Buffer): boolean => {
  * The parts that hold pixels and colour, without what phones append after the picture, such as a
  * motion photo's video. Throws when the file is cut off.
  */
-export const jpegEssentials = (file: Buffer): Buffer[] => {
-  const kept = [file.subarray(0, 2)];
+export function* jpegEssentials(file: Buffer): Generator<Buffer> {
+  yield file.subarray(0, 2);
   let start = nextMarker(file, 2);
   while (file[start + 1] !== END_OF_IMAGE) {
     if (start + 4 > file.length) throw damaged();
@@ -42,8 +42,8 @@ export const jpegEssentials = (file: Buffer): Buffer[] => {
     const end = start + 2 + file.readUInt16BE(start + 2);
     const next = nextMarker(file, end);
     const segment = file.subarray(start, code === START_OF_SCAN ? next : end);
-    if (isKept(code, segment)) kept.push(segment);
+    if (isKept(code, segment)) yield segment;
     start = next;
   }
-  return [...kept, file.subarray(start, start + 2)];
-};
+  yield file.subarray(start, start + 2);
+}

@@ -32,15 +32,14 @@ function* chunksOf(file: Buffer): Generator<[type: string, chunk: Buffer]> {
 }
 
 /** The parts that hold pixels, colour and animation. Throws when the file is cut off or fails a checksum. */
-export const pngEssentials = (file: Buffer): Buffer[] => {
-  const kept = [file.subarray(0, SIGNATURE_BYTES)];
+export function* pngEssentials(file: Buffer): Generator<Buffer> {
+  yield file.subarray(0, SIGNATURE_BYTES);
   for (const [type, chunk] of chunksOf(file)) {
     if (!KEPT_CHUNKS.has(type)) continue;
     if (crc32(chunk.subarray(4, -4)) !== chunk.readUInt32BE(chunk.length - 4)) throw damaged();
-    kept.push(chunk);
+    yield chunk;
   }
-  return kept;
-};
+}
 
 /** Browsers obey every way in which a PNG can state its colours, and sharp only an ICC profile. */
 export const withImpliedProfile = (file: Buffer): Buffer => {
