@@ -11,7 +11,7 @@ import { buildWeb } from "./web-build";
 const LAUNCHER = `#!/bin/sh
 ":" //; ${[
   'export NODE_OPTIONS="--max-old-space-size=1024 --max-semi-space-size=8 $NODE_OPTIONS"',
-  'test -n "$MALLOC_ARENA_MAX" || export MALLOC_ARENA_MAX=2',
+  'test -n "$MALLOC_ARENA_MAX" || export MALLOC_ARENA_MAX=1',
   'exec node "$0" "$@"',
 ].join("; ")}`;
 

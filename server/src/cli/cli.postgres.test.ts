@@ -68,7 +68,7 @@ test("the command bounds its memory, unless the operator says otherwise", async 
     const NODE_OPTIONS = `${options} --import=data:text/javascript,${encodeURIComponent(probe)}`;
     return JSON.parse((await tackwall(["--help"], { ...env, NODE_OPTIONS })).stderr);
   };
-  expect(await boundsWith("")).toEqual([1, "2"]);
+  expect(await boundsWith("")).toEqual([1, "1"]);
   expect(await boundsWith("--max-old-space-size=3072", { MALLOC_ARENA_MAX: "8" })).toEqual([
     3,
     "8",
