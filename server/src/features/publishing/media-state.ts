@@ -1,3 +1,4 @@
+import sql, { join, raw } from "sql-template-tag";
 import type { Context } from "#server/context";
 import type { MediaAssetFields, MediaState } from "#server/db/models/media-asset";
 
@@ -11,15 +12,18 @@ const TRANSITIONS = {
 
 /** The one place where an upload changes state. Of several racing calls, exactly one gets true. */
 export const advanceMedia = async (
-  { models }: Context,
+  { db, models }: Context,
   id: string,
   transition: keyof typeof TRANSITIONS,
   fields: Partial<Omit<MediaAssetFields, "id" | "state">> = {},
 ): Promise<boolean> => {
   const { from, to } = TRANSITIONS[transition];
-  const [changed] = await models.MediaAsset.update(
-    { ...fields, state: to },
-    { where: { id, state: from } },
+  const columns = models.MediaAsset.getAttributes();
+  const changes = Object.entries({ ...fields, state: to }).map(
+    ([name, value]) => sql`${raw(`${columns[name as keyof typeof columns].field}`)} = ${value}`,
   );
-  return changed > 0;
+  const changed = await db.prepared(
+    sql`UPDATE media_assets SET ${join(changes)} WHERE id = ${id} AND state = ${from} RETURNING id`,
+  );
+  return changed.length > 0;
 };

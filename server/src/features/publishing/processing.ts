@@ -1,6 +1,7 @@
 import type { MediaKind } from "@tackwall/contract/vocabulary";
+import sql from "sql-template-tag";
 import type { Context } from "#server/context";
-import type { ShotFields } from "#server/db/models/shot";
+import type { ShotStatus } from "#server/db/models/shot";
 import type { Job } from "#server/jobs/job";
 import { MediaRejection } from "#server/media/rejection";
 import { renderShot } from "#server/media/render-shot";
@@ -9,19 +10,22 @@ import { renderUpload } from "./render-upload";
 import { readUpload } from "./uploads";
 
 type Task = { mediaId: string; ownerId: string };
+type Outcome = { status: ShotStatus; publishedAt?: Date; failureReason?: string };
 
 /** About five minutes of waiting for storage to come back. */
 const TRIES = 9;
 
 /** False when the shot was deleted meanwhile. */
 const settleShot = async (
-  { db, models }: Context,
+  { db }: Context,
   { mediaId, ownerId }: Task,
-  outcome: Partial<ShotFields>,
+  { status, publishedAt, failureReason }: Outcome,
 ): Promise<boolean> => {
-  const [changed] = await models.Shot.update(outcome, { where: { mediaId, status: "processing" } });
+  const changed = await db.prepared(sql`
+    UPDATE shots SET status = ${status}, published_at = ${publishedAt}, failure_reason = ${failureReason}
+    WHERE media_id = ${mediaId} AND status = 'processing' RETURNING id`);
   await db.signal("member", ownerId);
-  return changed > 0;
+  return changed.length > 0;
 };
 
 const failShot = (context: Context, task: Task, failureReason: string): Promise<void> =>
