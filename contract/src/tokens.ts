@@ -58,3 +58,8 @@ export const TYPE_SCALE = {
   tiny: { ...mono, fontSize: 11, lineHeight: 16 },
   label: { ...mono, fontSize: 11, lineHeight: 16, letterSpacing: 0.6, textTransform: "uppercase" },
 } as const;
+
+/** A tap on a card opens it once no second tap has followed for this long. */
+export const DOUBLE_TAP_MS = 250;
+
+export const BURST_MS = 700;

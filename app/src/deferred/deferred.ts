@@ -24,7 +24,9 @@ export const Deferred = {
   EnquirySheet: part("EnquirySheet", AwaitedSheet),
   ReportSheet: part("ReportSheet", AwaitedSheet),
   SaveSheet: part("SaveSheet", AwaitedSheet),
+  ZoomViewer: part("ZoomViewer", AwaitedSheet),
 
+  LoopingVideo: part("LoopingVideo", () => null),
   OwnerDesk: part("OwnerDesk", AwaitedSection),
   ProfileAbout: part("ProfileAbout", AwaitedSection),
   ShotFacts: part("ShotFacts", AwaitedSection),

@@ -26,16 +26,19 @@ const isShown = (element: Element): boolean => getComputedStyle(element).visibil
 const isLoaded = (picture: Element | null): boolean =>
   picture instanceof HTMLImageElement && picture.complete && picture.naturalWidth > 0;
 
-const hasSamePictures = (app: Element, paint: Element): boolean => {
-  const twins = [...app.querySelectorAll("img")];
-  return (
-    [...paint.querySelectorAll("img")]
-      // A thumbnail no longer counts once the whole picture covers it.
-      .filter((picture) => !isLoaded(picture.nextElementSibling))
-      .filter((picture) => isInView(picture.parentElement ?? picture))
-      .every((picture) =>
-        twins.some((twin) => twin.src === picture.src && (isLoaded(twin) || !isLoaded(picture))),
-      )
+/** Has the app load the pictures that the first paint shows, and says whether it has them all. */
+const followPictures = (app: Element, paint: Element): boolean => {
+  const shown = [...paint.querySelectorAll("img")]
+    // A thumbnail no longer counts once the whole picture covers it.
+    .filter((picture) => !isLoaded(picture.nextElementSibling))
+    .filter((picture) => isInView(picture.closest("article") ?? picture));
+  const twins = [...app.querySelectorAll("img")].filter((twin) =>
+    shown.some(({ src }) => src === twin.src),
+  );
+  // A lazy picture waits for a frame, even when the browser has it.
+  for (const twin of twins) twin.loading = "eager";
+  return shown.every((picture) =>
+    twins.some((twin) => twin.src === picture.src && (isLoaded(twin) || !isLoaded(picture))),
   );
 };
 
@@ -74,7 +77,7 @@ export const takeOverFirstPaint = async (): Promise<void> => {
   // A list draws its cards once the effects, this one among them, have run.
   await Promise.resolve();
   for (let frame = 0; frame < PATIENCE_FRAMES; frame++) {
-    if (followScroll(app, paint) && !isLoading(app) && hasSamePictures(app, paint)) break;
+    if (followScroll(app, paint) && !isLoading(app) && followPictures(app, paint)) break;
     await nextFrame();
   }
 

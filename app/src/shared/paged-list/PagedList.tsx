@@ -31,6 +31,9 @@ export type PagedListProps<Item> = Pick<
 const SCREENS_AHEAD = 1.5;
 const NO_ANCHORING = { disabled: true };
 
+// Each batch costs a layout of the whole screen, so the first one fills it.
+const FIRST_BATCH = { initialDrawBatchSize: 4 };
+
 const keyOf = (item: { id: string }): string => item.id;
 
 /** A virtualised list with paging, pull-to-refresh, and its loading, empty and failed states. */
@@ -66,6 +69,7 @@ export const PagedList = <Item extends { id: string }>({
       CellRendererComponent={ListCell}
       contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: SPACE.lg, minHeight }}
       maintainVisibleContentPosition={NO_ANCHORING}
+      overrideProps={FIRST_BATCH}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       refreshControl={<PullToRefresh onRefresh={refresh} />}

@@ -1,9 +1,9 @@
+import { BURST_MS } from "@tackwall/contract/tokens";
 import { type ReactNode, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { Path, Svg } from "react-native-svg";
 import { useColors } from "@/theme/scheme";
 import { AVATAR_SIZE, FIXED_COLORS } from "@/theme/tokens";
-import { BURST_MS } from "./timing";
 
 const HEART = "M12 21 4.2 13.2a5.4 5.4 0 0 1 7.6-7.6l.2.2.2-.2a5.4 5.4 0 0 1 7.6 7.6Z";
 

@@ -1,9 +1,9 @@
+import { DOUBLE_TAP_MS } from "@tackwall/contract/tokens";
 import { type PropsWithChildren, type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { type AppPath, goTo } from "@/lib/navigation/go";
 import { OPACITY, SPACE } from "@/theme/tokens";
-import { DOUBLE_TAP_MS } from "./timing";
 
 export type CardTapsProps = PropsWithChildren<{
   href: AppPath;

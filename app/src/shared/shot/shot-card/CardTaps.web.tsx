@@ -1,9 +1,9 @@
+import { DOUBLE_TAP_MS } from "@tackwall/contract/tokens";
 import { type ReactNode, useEffect, useRef } from "react";
 import type { GestureResponderEvent } from "react-native";
 import { goTo } from "@/lib/navigation/go";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
 import type { CardTapsProps } from "./CardTaps";
-import { DOUBLE_TAP_MS } from "./timing";
 
 /** Counts clicks on a real link: a browser never makes one of a scroll or a pinch. */
 export const CardTaps = ({

@@ -1,8 +1,8 @@
+import { BURST_MS } from "@tackwall/contract/tokens";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useReducedMotion } from "react-native-reanimated";
 import { BurstHeart } from "./BurstHeart";
-import { BURST_MS } from "./timing";
 
 const POP = {
   "0%": { opacity: 0, transform: [{ scale: 0.3 }] },

@@ -1,6 +1,6 @@
+import { BURST_MS } from "@tackwall/contract/tokens";
 import type { ReactNode } from "react";
 import { BurstHeart } from "./BurstHeart";
-import { BURST_MS } from "./timing";
 
 const POP = {
   offset: [0, 0.2, 0.4, 0.7, 1],

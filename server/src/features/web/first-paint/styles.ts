@@ -83,7 +83,7 @@ ${columnRules(".grid", 0, 2 * lg)}
 ${columnRules(".grid", WIDE_FROM, 2 * xxl)}
 ${columnRules(".profile .grid", WIDE_FROM, 2 * xxl + SIDEBAR)}
 .grid article, .grid a { --avatar: ${AVATAR_SIZE.xs}px; display: block; position: relative; }
-.grid article { height: round(((100cqw + var(--gap)) / var(--columns) - var(--gap)) * ${1 / THUMBNAIL_RATIO} + ${SIZE.caption}px, 1px); }
+.grid article { content-visibility: auto; height: round(((100cqw + var(--gap)) / var(--columns) - var(--gap)) * ${1 / THUMBNAIL_RATIO} + ${SIZE.caption}px, 1px); }
 .thumbnail { display: block; position: relative; overflow: hidden; aspect-ratio: ${THUMBNAIL_RATIO}; border-radius: ${RADIUS.box}px; }
 .thumbnail::after { content: ""; position: absolute; inset: 0; opacity: 0.1; border: ${BORDER.rule}px solid var(--text); border-radius: inherit; }
 .legend { min-height: ${SIZE.caption}px; padding-bottom: ${sm + xxs}px; column-gap: ${xs + xxs}px; }

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
+import { Deferred } from "@/deferred/deferred";
 import type { CardMedia, Media } from "@/lib/api/generated/types.gen";
 import { t } from "@/lib/i18n/translate";
-import { ZoomViewer } from "@/pages/shot/components/zoom-viewer/ZoomViewer";
 import { Picture } from "@/shared/ui/picture/Picture";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
 import { Poster } from "./Poster";
@@ -37,7 +37,7 @@ export const ShotPicture = ({
         )}
       </Touchable>
       {isZooming && media && (
-        <ZoomViewer media={media} label={label} onClose={() => setIsZooming(false)} />
+        <Deferred.ZoomViewer media={media} label={label} onClose={() => setIsZooming(false)} />
       )}
     </>
   );

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
+import { Deferred } from "@/deferred/deferred";
 import type { CardMedia } from "@/lib/api/generated/types.gen";
 import { t } from "@/lib/i18n/translate";
 import { Mark } from "@/shared/shot/mark/Mark";
-import { LoopingVideo } from "@/shared/ui/looping-video/LoopingVideo";
 import { Touchable } from "@/shared/ui/touchable/Touchable";
 import { SPACE } from "@/theme/tokens";
 import { Poster } from "./Poster";
@@ -28,7 +28,7 @@ export const ShotVideo = ({
     >
       <Poster card={card} />
       {url !== undefined && (
-        <LoopingVideo uri={url} fit="contain" isPlaying={isInView} isMuted={isMuted} />
+        <Deferred.LoopingVideo uri={url} fit="contain" isPlaying={isInView} isMuted={isMuted} />
       )}
       <Mark icon={isMuted ? "muted" : "sound"} style={styles.sound} />
     </Touchable>
