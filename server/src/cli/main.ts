@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { Command } from "commander";
 import type { Context } from "#server/context";
 import type { UserRow } from "#server/db/models/user";

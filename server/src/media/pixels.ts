@@ -9,8 +9,6 @@ const STEP_SECONDS = 60;
 
 // Each file is seen once, so libvips' cache would only hold on to memory.
 sharp.cache(false);
-// Each thread holds rows of its own, and by default a picture gets one for every core.
-sharp.concurrency(2);
 
 /** The media rules bound the pixel count, in place of sharp's own limit. */
 export const load = (file: Buffer, options?: SharpOptions): Sharp =>
