@@ -33,10 +33,12 @@ const describeIssue = (issue: z.core.$ZodRawIssue): string => {
 
 /** Gives the tidied input, or throws a 422 with a message for each field at fault. */
 export const validate = <Value>(schema: z.ZodType<Value>, input: unknown): Value => {
-  const result = schema.safeParse(input, { error: describeIssue });
+  const result = schema.safeParse(input);
   if (result.success) return result.data;
+  // A parse with options is slower and leaves long-lived garbage, so only a refusal gets one.
+  const issues = schema.safeParse(input, { error: describeIssue }).error?.issues ?? [];
   const fields: Record<string, string> = {};
-  for (const { path, message } of result.error.issues.slice(0, MAX_FIELDS)) {
+  for (const { path, message } of issues.slice(0, MAX_FIELDS)) {
     fields[path.filter((step) => typeof step === "string").join(".") || "body"] ??= message;
   }
   throw new ApiError("invalid", Object.values(fields).join(". "), { fields });

@@ -29,15 +29,15 @@ export const presentByline = (siteUrl: string, row: BylineRow): Byline => ({
   avatarUrl: row.avatarKey && mediaUrl(siteUrl, row.avatarKey),
 });
 
+// Spreads go last: V8 makes a new hidden class for every object that starts with one and adds to it.
 export const presentDesigner = (siteUrl: string, row: DesignerRow): Designer => ({
-  ...presentByline(siteUrl, row),
   headline: row.headline,
   availableForHire: row.availableForHire,
   followedByMe: row.followedByMe,
+  ...presentByline(siteUrl, row),
 });
 
 export const presentUser = (siteUrl: string, row: ProfileRow): User => ({
-  ...presentDesigner(siteUrl, row),
   bio: row.bio,
   location: row.location,
   about: row.about,
@@ -58,10 +58,11 @@ export const presentUser = (siteUrl: string, row: ProfileRow): User => ({
   followsMe: row.followsMe,
   blockedByMe: row.blockedByMe,
   createdAt: row.createdAt.toISOString(),
+  ...presentDesigner(siteUrl, row),
 });
 
 export const presentMe = (siteUrl: string, row: AccountRow): Me => ({
-  ...presentUser(siteUrl, row),
   email: row.email,
   hasDismissedNextSteps: row.hasDismissedNextSteps,
+  ...presentUser(siteUrl, row),
 });

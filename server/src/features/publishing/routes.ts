@@ -43,10 +43,10 @@ export const publishingRoutes = (context: Context): Route[] => [
   route(API.discardMedia, ({ viewer, params }) => discardMedia(context, viewer.id, params.id)),
   route(API.createShot, async ({ viewer, query, body }) => {
     const shotId = await createShot(context, viewer.id, body);
-    return awaitShot(context, viewer.id, shotId, { ...query, seconds: WAIT_SECONDS });
+    return awaitShot(context, viewer.id, shotId, { wait: query.wait, seconds: WAIT_SECONDS });
   }),
   route(API.retryShot, async ({ viewer, params, query, body }) => {
     await retryShot(context, viewer.id, params.id, body.mediaId);
-    return awaitShot(context, viewer.id, params.id, { ...query, seconds: WAIT_SECONDS });
+    return awaitShot(context, viewer.id, params.id, { wait: query.wait, seconds: WAIT_SECONDS });
   }),
 ];

@@ -72,7 +72,6 @@ const presentDetails = (siteUrl: string, row: DetailsRow): Details => ({
 });
 
 export const presentUnpublishedShot = (siteUrl: string, row: UnpublishedRow): UnpublishedShot => ({
-  ...presentDetails(siteUrl, row),
   status: row.status,
   publishedAt: null,
   media: {
@@ -83,17 +82,18 @@ export const presentUnpublishedShot = (siteUrl: string, row: UnpublishedRow): Un
     thumbUrl: null,
     url: null,
   },
+  ...presentDetails(siteUrl, row),
 });
 
 const presentPublishedShot = (siteUrl: string, row: PublishedRow): PublishedShot => ({
-  ...presentDetails(siteUrl, row),
   status: row.status,
   publishedAt: row.publishedAt,
   media: {
-    ...presentCardMedia(siteUrl, row),
     url: mediaUrl(siteUrl, row.fullKey),
     lightUrl: row.lightKey && mediaUrl(siteUrl, row.lightKey),
+    ...presentCardMedia(siteUrl, row),
   },
+  ...presentDetails(siteUrl, row),
 });
 
 export const presentShot = (siteUrl: string, row: FullShotRow): Shot =>

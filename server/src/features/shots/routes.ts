@@ -6,7 +6,10 @@ import { awaitShot, deleteShot, listUnpublishedShots, updateShot } from "./servi
 
 export const shotRoutes = (context: Context): Route[] => [
   route(API.getShot, ({ viewer, params, query }) =>
-    awaitShot(context, viewer?.id, params.id, { ...query, seconds: LIMITS.shotReadWaitSeconds }),
+    awaitShot(context, viewer?.id, params.id, {
+      wait: query.wait,
+      seconds: LIMITS.shotReadWaitSeconds,
+    }),
   ),
   route(API.updateShot, ({ viewer, params, body }) =>
     updateShot(context, viewer.id, params.id, body),
