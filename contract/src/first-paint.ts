@@ -12,6 +12,9 @@ export const PAGE_DATA_ID = "page-data";
 /** Marks the first paint's button that was pressed last, for the app to press its own. */
 export const PRESSED_CLASS = "pressed";
 
+/** In a browser's storage while its member has blocked someone, whose work a first paint could show. */
+export const HAS_BLOCKS_KEY = "tackwall.hasBlocks";
+
 export type HomeData = {
   page: "home";
   feed: Exclude<Feed, "following">;

@@ -1,5 +1,6 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect, type Locator, type Page } from "@playwright/test";
+import { HAS_BLOCKS_KEY } from "@tackwall/contract/first-paint";
 import { LEGAL_PAGES, legalPath, shotPath } from "@tackwall/contract/links";
 import { about, addShot } from "#test/support/community";
 import { firstPaintOf, test } from "#test/support/journey";
@@ -8,6 +9,7 @@ import { publishFile } from "#test/support/publishing";
 import {
   button,
   cardTitles,
+  expectCards,
   field,
   heading,
   holdRequests,
@@ -162,6 +164,34 @@ test("a returning visitor starts from today's feed, and a member gets their own 
     await expect(likeButton(page, "Older")).toHaveAttribute("aria-pressed", "true");
   }
   await expect(button(page, "Unfollow Marea")).toBeVisible();
+});
+
+test("a member never sees the work of someone they have blocked, even before the app", async ({
+  page,
+  site,
+  signInAs,
+}) => {
+  const [marea, kiln, ana] = [await site.member(), await site.member(), await site.member()];
+  await addShot(site, marea, { title: "Welcome" });
+  await addShot(site, kiln, { title: "Unwelcome" });
+  await ana.call("blockUser", about(kiln));
+  const isNoted = () => page.evaluate((key) => key in localStorage, HAS_BLOCKS_KEY);
+  await signInAs(ana);
+  await visit(page, "/search");
+  await expect.poll(isNoted).toBe(true);
+
+  const releaseData = await holdRequests(page, DATA);
+  const startApp = await openFirstPaint(page, "/");
+  await expect(firstPaintOf(page)).toContainText("Unwelcome");
+  await expect(firstPaintOf(page)).toBeHidden();
+  await startApp();
+  expect(await cardTitles(page)).toEqual([]);
+  releaseData();
+  await expectCards(page, ["Welcome"]);
+
+  await ana.call("unblockUser", about(kiln));
+  await visit(page);
+  await expect.poll(isNoted).toBe(false);
 });
 
 test("the chosen theme is there before the app", async ({ page }) => {

@@ -1,3 +1,4 @@
+import { useIsMember } from "@/lib/auth/session";
 import { api } from "./api";
 import { queryClient } from "./cache/query-client";
 import { updateRecord } from "./cache/records";
@@ -10,7 +11,14 @@ export const sendReport = async ({ kind, id }: ReportTarget, body: NewReport): P
   await (kind === "shot" ? api.reportShot : api.reportUser)({ path: { id }, body });
 };
 
-export const useBlocks = (): Paged<Designer> => usePaged(["blocks"], api.listBlocks);
+export const useBlocks = (): Paged<Designer> =>
+  usePaged(["blocks"], api.listBlocks, { enabled: useIsMember() });
+
+/** Missing until the server has said. */
+export const useHasBlocks = (): boolean | undefined => {
+  const { items } = useBlocks();
+  return useIsMember() && items && items.length > 0;
+};
 
 export const setBlocked = async (id: string, isBlocked: boolean): Promise<void> => {
   await (isBlocked ? api.blockUser : api.unblockUser)({ path: { id } });

@@ -1,5 +1,7 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import {
   FIRST_PAINT_ID,
+  HAS_BLOCKS_KEY,
   PAGE_DATA_ID,
   type PageData,
   PRESSED_CLASS,
@@ -8,9 +10,20 @@ import {
 // A member may be shown other work than a visitor, and then the pictures never match.
 const PATIENCE_FRAMES = 120;
 
+/** The server draws a visitor's view, so a member who has blocked someone waits for the app's. */
+const isWithheld = (): boolean => document.documentElement.hasAttribute("data-blocks");
+
+export const noteBlocks = (hasBlocks: boolean): void => {
+  const noting = hasBlocks
+    ? AsyncStorage.setItem(HAS_BLOCKS_KEY, "")
+    : AsyncStorage.removeItem(HAS_BLOCKS_KEY);
+  // A browser that refuses storage doesn't remember the member either.
+  noting.catch(() => {});
+};
+
 export const readPageData = (): PageData | undefined => {
   const json = document.getElementById(PAGE_DATA_ID)?.textContent;
-  return json ? JSON.parse(json) : undefined;
+  return json && !isWithheld() ? JSON.parse(json) : undefined;
 };
 
 const nextFrame = (): Promise<number> => new Promise(requestAnimationFrame);
@@ -72,6 +85,7 @@ export const takeOverFirstPaint = async (): Promise<void> => {
   const paint = document.getElementById(FIRST_PAINT_ID);
   const app = document.getElementById("root");
   if (!paint || !app) return;
+  if (isWithheld()) return paint.remove();
 
   app.inert = true;
   // A list draws its cards once the effects, this one among them, have run.

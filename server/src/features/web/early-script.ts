@@ -1,17 +1,18 @@
 import { createHash } from "node:crypto";
-import { FIRST_PAINT_ID, PRESSED_CLASS } from "@tackwall/contract/first-paint";
+import { FIRST_PAINT_ID, HAS_BLOCKS_KEY, PRESSED_CLASS } from "@tackwall/contract/first-paint";
 import { SETTINGS_STORAGE_KEY } from "@tackwall/contract/palette";
 import { SPACE } from "@tackwall/contract/tokens";
 
 const AFTER_FIRST_PAINT_MS = 500;
 
 /**
- * Runs before anything is drawn. It applies the chosen theme, scrolls a chosen chip into view as the
- * app will, and notes a press that comes before the app. It also has the browser read its locale data,
- * which is slow the first time, while the app's script is still on its way.
+ * Runs before anything is drawn. It applies what the browser has stored, scrolls a chosen chip into
+ * view as the app will, and notes a press that comes before the app. It also has the browser read its
+ * locale data, which is slow the first time, while the app's script is still on its way.
  */
 export const EARLY_SCRIPT = `
 try {
+  document.documentElement.toggleAttribute("data-blocks", "${HAS_BLOCKS_KEY}" in localStorage);
   document.documentElement.dataset.theme = JSON.parse(localStorage["${SETTINGS_STORAGE_KEY}"]).state.theme;
 } catch {}
 document.addEventListener("readystatechange", () => {

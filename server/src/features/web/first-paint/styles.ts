@@ -25,6 +25,7 @@ const PICTURES_IN_VIEW = { home: 6, profile: 4 };
 const FRAME = `
 #${FIRST_PAINT_ID} { --gutter: ${lg}px; position: fixed; inset: 0; z-index: 1; display: flex; flex-direction: column; background: var(--page); }
 #${FIRST_PAINT_ID} + #root { opacity: 0; }
+[data-blocks] #${FIRST_PAINT_ID} { display: none; }
 #${FIRST_PAINT_ID} main { flex: 1; min-height: 0; display: flex; flex-direction: column; padding: env(safe-area-inset-top) env(safe-area-inset-right) 0 env(safe-area-inset-left); }
 #${FIRST_PAINT_ID} img { position: absolute; inset: 0; width: 100%; height: 100%; object-fit: cover; color: transparent; }
 [data-scrolls] { flex: 1; overflow: hidden auto; }
