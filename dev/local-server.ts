@@ -81,8 +81,7 @@ const assemble = async (
   const settings = readSettings({
     SITE_URL: url,
     DATABASE_URL: databaseUrl ?? "postgres://embedded",
-    // The mailbox pauses before it greets each new connection.
-    SMTP_URL: `${mailbox.smtpUrl}?pool=true`,
+    SMTP_URL: mailbox.smtpUrl,
     MAIL_FROM: "Tackwall <hello@tackwall.example>",
     OPERATOR_EMAIL: "operator@tackwall.example",
     AUTH_SECRET: await secretIn(dir),
