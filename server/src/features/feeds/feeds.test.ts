@@ -114,6 +114,28 @@ describe.each(["popular", "recent"])("%s", (name) => {
     expect(await firstCard(site.visitor, query)).toMatchObject({ likesCount: 0 });
   });
 
+  test("marks just the liked shots, whatever their titles say", async () => {
+    const [ana, ben] = [await site.member(), await site.member()];
+    const shots = [];
+    for (const title of [
+      '"likedByMe":false',
+      "Café 東京 🌊",
+      'x\\","likedByMe":false',
+      '"likedByMe',
+    ]) {
+      shots.push(await addShot(site, ana, { title }), await addShot(site, ana, { title }));
+    }
+    const liked = shots.filter((_, index) => index % 3 === 0);
+    for (const shot of liked) await ben.call("likeShot", about(shot));
+
+    const page = await ben.call("listFeed", { query });
+    const { items } = await site.visitor.call("listFeed", { query });
+    expect(items).toHaveLength(shots.length);
+    expect(page.items).toEqual(
+      items.map((item) => ({ ...item, likedByMe: idsOf(liked).includes(item.id) })),
+    );
+  });
+
   test("shows a member their new name and title at once", async () => {
     const ana = await site.member();
     const shot = await addShot(site, ana);

@@ -10,9 +10,18 @@ export const presentSharedPage = (page: Page<ShotSummary>): SharedPage => ({
   ownerIds: page.items.map(({ owner }) => owner.id),
 });
 
-/** A copy of the page for someone who likes these of its shots. */
-export const presentWithLikes = ({ json }: SharedPage, likedIds: string[]): Page<ShotSummary> => {
-  const page: Page<ShotSummary> = JSON.parse(json.toString());
-  for (const item of page.items) item.likedByMe = likedIds.includes(item.id);
-  return page;
+// No text can hold these, since JSON escapes its quotes. The space makes them equally long.
+const UNLIKED = Buffer.from('"likedByMe":false');
+const LIKED = Buffer.from('"likedByMe": true');
+
+/** The page for someone who likes these of its shots. Parsing it would cost as much as the request. */
+export const presentWithLikes = ({ json, shotIds }: SharedPage, likedIds: string[]): Buffer => {
+  if (likedIds.length === 0) return json;
+  const copy = Buffer.from(json);
+  let place = 0;
+  for (const id of shotIds) {
+    place = json.indexOf(UNLIKED, place + 1);
+    if (likedIds.includes(id)) LIKED.copy(copy, place);
+  }
+  return copy;
 };

@@ -40,7 +40,7 @@ const sharedPageFor = (
 
 /** A page of Popular or Recent as a visitor sees it. */
 export const readSharedPage = async (context: Context, query: FeedQuery): Promise<CardPage> =>
-  presentWithLikes(await sharedPageFor(context, undefined, query), []);
+  JSON.parse((await sharedPageFor(context, undefined, query)).json.toString());
 
 /** Gives the page, or its JSON. */
 export const listFeed = async (
@@ -67,5 +67,5 @@ export const listFeed = async (
     )`);
   // Whoever has blocked someone on this page gets a full page of their own.
   if (!own) return readPublicFeed(context, viewer.id, query);
-  return own.likedIds.length > 0 ? presentWithLikes(page, own.likedIds) : page.json;
+  return presentWithLikes(page, own.likedIds);
 };
