@@ -72,16 +72,15 @@ export const startSeaweed = async (): Promise<Store> => {
     forcePathStyle: true,
     maxAttempts: 1,
   });
+  const write = (): Promise<unknown> =>
+    client.send(
+      new PutObjectCommand({ Bucket: BUCKET, Key: "ready", Body: Buffer.alloc(1_000_000) }),
+    );
   try {
     await vi.waitFor(() => client.send(new CreateBucketCommand({ Bucket: BUCKET })), PATIENCE);
-    // A new cluster takes only tiny files for its first 15 seconds.
-    await vi.waitFor(
-      () =>
-        client.send(
-          new PutObjectCommand({ Bucket: BUCKET, Key: "ready", Body: Buffer.alloc(1_000_000) }),
-        ),
-      PATIENCE,
-    );
+    // A new cluster takes its first file, and only then spends 15 seconds warming up.
+    await vi.waitFor(write, PATIENCE);
+    await vi.waitFor(write, PATIENCE);
   } catch (error) {
     await stop();
     throw error;
